@@ -1,0 +1,6 @@
+/** Every driver, in the order in which they are asked to recognise a host. */
+import type { Driver } from './driver';
+import { OPEN_DRIVERS } from './open/drivers';
+import { STOCK_DRIVERS } from './stock/drivers';
+
+export const DRIVERS: readonly Driver[] = [...OPEN_DRIVERS, ...STOCK_DRIVERS];

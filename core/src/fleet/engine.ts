@@ -1,0 +1,38 @@
+/** The engine: it polls the fleet, records its history and raises its alerts. */
+import type { AlertEvent, AlertType } from '../alerts/model';
+import type { Difficulties } from '../coins/model';
+import type { MinerClient } from '../firmware/client';
+import type { Clock } from '../ports/clock';
+import type { NetworkMonitor } from '../ports/network';
+import type { SecretStore } from '../ports/secrets';
+import type { Database } from '../storage/database';
+import type { Fleet } from './fleet';
+
+/** What the host decides for the engine. */
+export interface Policy {
+  maxMiners: number;
+  alertTypes: readonly AlertType[];
+  /** How long a reading taken now is kept. */
+  retentionDays: number;
+  /** The user's own, shorter, limit on all readings. */
+  retentionCapDays: number | null;
+  difficulties: Difficulties;
+}
+
+export interface EngineParts {
+  db: Database;
+  client: MinerClient;
+  clock: Clock;
+  network: NetworkMonitor;
+  secrets: SecretStore;
+  newId: () => string;
+  policy: Policy;
+  /** Raises one notification for these events, and tells whether it was delivered. */
+  notify: (events: AlertEvent[]) => Promise<boolean>;
+}
+
+export interface Engine extends Fleet {
+  setPolicy(policy: Policy): void;
+}
+
+export declare function createEngine(parts: EngineParts): Promise<Engine>;

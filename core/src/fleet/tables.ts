@@ -1,0 +1,1 @@
+export type FleetTables = Record<never, never>;

@@ -1,0 +1,10 @@
+/** Failures that callers are expected to handle travel as values. */
+
+export type Result<T, E> = { ok: true; value: T } | { ok: false; error: E };
+
+export const ok = <T>(value: T): Result<T, never> => ({ ok: true, value });
+
+export const fail = <const E>(error: E): Result<never, E> => ({ ok: false, error });
+
+/** Success with nothing to return. */
+export const done: Result<void, never> = ok(undefined);
