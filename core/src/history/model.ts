@@ -1,6 +1,8 @@
 /** What can be asked of the recorded history, and what comes back. */
 import { z } from 'zod';
 
+import { algorithmSchema } from '../coins/model';
+
 export const historyRangeSchema = z.enum(['1h', '24h', '7d', '30d', '1y']);
 export type HistoryRange = z.infer<typeof historyRangeSchema>;
 
@@ -18,6 +20,8 @@ export const historyQuerySchema = z.object({
   minerId: z.string().nullable(),
   metric: metricSchema,
   range: historyRangeSchema,
+  /** Whose hashrate or efficiency the fleet's line shows. Left out, it is SHA-256. */
+  algorithm: algorithmSchema.optional(),
 });
 export type HistoryQuery = z.infer<typeof historyQuerySchema>;
 
@@ -29,3 +33,4 @@ export const seriesSchema = z.object({
   points: z.array(z.object({ at: z.number(), mean: z.number(), min: z.number(), max: z.number() })),
 });
 export type Series = z.infer<typeof seriesSchema>;
+export type Point = Series['points'][number];
