@@ -6,7 +6,8 @@ import type { Clock } from '../ports/clock';
 import type { NetworkMonitor } from '../ports/network';
 import type { SecretStore } from '../ports/secrets';
 import type { Database } from '../storage/database';
-import type { Fleet } from './fleet';
+import type { Fleet, FleetResult } from './fleet';
+import type { AdoptOutcome, MergeOptions, MergeOutcome, Replica, Roster } from './transfer';
 
 /** What the host decides for the engine. */
 export interface Policy {
@@ -33,6 +34,18 @@ export interface EngineParts {
 
 export interface Engine extends Fleet {
   setPolicy(policy: Policy): void;
+  exportRoster(): Roster;
+  /** Only adds. Miners are matched by hardware id, else by address. */
+  mergeRoster(roster: Roster, options: MergeOptions): FleetResult<MergeOutcome>;
+  exportReplica(): Replica;
+  /**
+   * Replaces this side's fleet with a hub's; history stays with each machine. An event that is new
+   * here and not silent notifies if `shouldNotify` says so.
+   */
+  adoptReplica(
+    replica: Replica,
+    shouldNotify: (event: AlertEvent) => boolean
+  ): FleetResult<AdoptOutcome>;
 }
 
 export declare function createEngine(parts: EngineParts): Promise<Engine>;

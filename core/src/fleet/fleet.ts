@@ -1,11 +1,11 @@
 /** The one interface through which screens read and edit the fleet, on the phone or on a hub. */
+import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { AlertRule } from '../alerts/model';
-import type { Endpoint, Login } from '../firmware/driver';
 import type { HistoryQuery, Series } from '../history/model';
 import type { Result } from '../result';
-import type { FleetState, Miner, NewMiner } from './model';
+import type { FleetState, Miner, minerEditSchema, NewMiner } from './model';
 
 export type FleetFailure =
   | { reason: 'limit-reached' | 'not-found' | 'invalid' | 'storage' | 'hub-unreachable' }
@@ -13,10 +13,7 @@ export type FleetFailure =
 
 export type FleetResult<T = void> = Promise<Result<T, FleetFailure>>;
 
-export interface MinerEdit extends Partial<Pick<Miner, 'name' | 'coin' | 'mutedUntil'>> {
-  endpoint?: Endpoint;
-  login?: Login;
-}
+export type MinerEdit = z.infer<typeof minerEditSchema>;
 
 /** A change that the user is about to make, which must raise no alert. */
 export type OwnChange = 'restart' | 'settings' | 'pools';

@@ -13,7 +13,8 @@ const targetSchema = endpointSchema.extend({ driverId: z.string() });
 const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 
 export const minerSchema = z.object({
-  id: z.string(),
+  /** Becomes part of keys in the secret store, which take few characters. */
+  id: z.string().regex(/^[A-Za-z0-9][\w.-]{0,63}$/),
   name: nameSchema,
   ...targetSchema.shape,
   ...identitySchema.shape,
@@ -43,8 +44,21 @@ export const vitalsSchema = z.object({
   restarting: z.boolean(),
   /** Past the limit on miners: kept, but not polled. */
   locked: z.boolean(),
+  /** It claims a hashrate, but neither that nor its shares have moved for minutes. */
+  stalled: z.boolean().optional(),
 });
 export type Vitals = z.infer<typeof vitalsSchema>;
+
+/** Of a miner that has never been read. */
+export const NO_VITALS: Vitals = {
+  status: 'unknown',
+  lastSeenAt: null,
+  reading: null,
+  details: null,
+  failure: null,
+  restarting: false,
+  locked: false,
+};
 
 /** A miner that has been probed and can be added. */
 export const newMinerSchema = targetSchema.extend({
@@ -54,6 +68,11 @@ export const newMinerSchema = targetSchema.extend({
   report: reportSchema,
 });
 export type NewMiner = z.infer<typeof newMinerSchema>;
+
+export const minerEditSchema = minerSchema
+  .pick({ name: true, coin: true, mutedUntil: true })
+  .extend({ endpoint: endpointSchema, login: loginSchema })
+  .partial();
 
 /** Parts that did not change keep their identity, so that screens can skip them. */
 export const fleetStateSchema = z.object({

@@ -1,0 +1,26 @@
+/** The engine's own i18next instance, since the hub and the backend word alerts too. */
+import { createInstance, type i18n } from 'i18next';
+
+import type { Language } from '../format';
+import { en } from './locales/en';
+
+const RESOURCES = { en: { translation: en } };
+
+type Translate = (key: string, values: Record<string, string | undefined>) => string;
+
+let instance: i18n | undefined;
+
+export function translator(language: Language): Translate {
+  if (!instance) {
+    instance = createInstance();
+    void instance.init({
+      resources: RESOURCES,
+      fallbackLng: 'en',
+      initAsync: false,
+      // The output is plain text. Whoever puts it in a page escapes it there.
+      interpolation: { escapeValue: false },
+    });
+  }
+  // A host's own key types apply to every instance, and do not know these keys.
+  return instance.getFixedT(language) as unknown as Translate;
+}
