@@ -1,0 +1,3 @@
+/** Where coin data comes from: zod schemas by environment variable. */
+
+export const coinSettings = {};

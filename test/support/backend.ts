@@ -1,0 +1,113 @@
+/** The real backend on a fresh database, with a mailbox, a push gateway and a clock to move. */
+import { randomUUID } from 'node:crypto';
+
+import { ok } from '@pitlamp/core/result';
+import { startBackend } from '@pitlamp/server/backend';
+import { createLog } from '@pitlamp/server/log';
+import { readSettings } from '@pitlamp/server/settings';
+
+import { createDatabase } from '../../dev/backend/database';
+import { startGateway } from '../../dev/backend/gateway';
+import { startMailbox } from '../../dev/backend/mailbox';
+import { createManualClock } from './clock';
+
+/** A store that sells the lifetime plan for any token. */
+const generousStore = {
+  store: 'generous',
+  verify: async ({ store, token }) =>
+    ok({
+      store,
+      environment: 'production',
+      key: token,
+      term: { plan: 'lifetime', startedAt: 0, expiresAt: null, withdrawn: false, asOf: 0 },
+      renewal: null,
+    }),
+};
+
+export async function requestAt(url, method, path, { token, body, headers } = {}) {
+  const response = await fetch(url + path, {
+    method,
+    headers: {
+      ...(body !== undefined && { 'content-type': 'application/json' }),
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...headers,
+    },
+    body: typeof body === 'string' ? body : JSON.stringify(body),
+  });
+  const isJson = response.headers.get('content-type')?.includes('json');
+  const { status } = response;
+  return { status, headers: response.headers, body: await response[isJson ? 'json' : 'text']() };
+}
+
+export async function startTestBackend({ env = {}, clock = createManualClock() } = {}) {
+  const database = await createDatabase();
+  const [mailbox, gateway] = await Promise.all([startMailbox(), startGateway()]);
+  const environment = {
+    DATABASE_URL: database.url,
+    SMTP_URL: mailbox.url,
+    MAIL_FROM: 'Pitlamp <alerts@pitlamp.test>',
+    SERVER_SECRET: randomUUID(),
+    PORT: '0',
+    PUSH_GATEWAY_URL: gateway.url,
+    APPLE_BUNDLE_ID: 'test.pitlamp',
+    ...env,
+  };
+  const settings = readSettings(environment);
+  if (!settings.ok) throw new Error(settings.error.join('\n'));
+
+  const logLines: string[] = [];
+  const log = createLog('debug', { write: (line) => void logLines.push(line) });
+  const running = new Set();
+
+  /** Starts a copy on the same database. */
+  async function startCopy(port = 0) {
+    const parts = { settings: { ...settings.value, PORT: port }, clock, log };
+    const copy = await startBackend({ ...parts, verifiers: [generousStore] });
+    running.add(copy);
+    return { ...copy, stop: async () => void (running.delete(copy) && (await copy.stop())) };
+  }
+
+  let main = await startCopy();
+  const { url } = main;
+  const request = (method, path, options) => requestAt(url, method, path, options);
+
+  async function signIn(email = `${randomUUID()}@example.com`) {
+    await request('POST', '/auth/code', { body: { email } });
+    const code = mailbox.codeFor(email);
+    const { token } = (await request('POST', '/auth/session', { body: { email, code } })).body;
+    // Every test calls from one address, which would soon use up that caller's allowance.
+    await main.db.deleteFrom('rateLimits').execute();
+    return { email, token };
+  }
+
+  return {
+    url,
+    environment,
+    clock,
+    mailbox,
+    gateway,
+    logLines,
+    get db() {
+      return main.db;
+    },
+    runJob: (name) => main.runJob(name),
+    request,
+    startCopy,
+    signIn,
+    async signInPremium(email) {
+      const user = await signIn(email);
+      const body = { store: 'generous', productId: 'any', token: randomUUID() };
+      await request('POST', '/receipts', { token: user.token, body });
+      return user;
+    },
+    /** An outage: `resume` comes back at the same address. */
+    halt: () => main.stop(),
+    async resume() {
+      main = await startCopy(Number(new URL(url).port));
+    },
+    async stop() {
+      await Promise.all([...running].map((copy) => copy.stop()));
+      await Promise.all([mailbox.close(), gateway.close(), database.drop()]);
+    },
+  };
+}
