@@ -26,6 +26,10 @@ export default defineConfig(
     rules: {
       ...Object.assign({}, ...typescript.configs.recommendedTypeChecked.map(({ rules }) => rules)),
       '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { ignoreRestSiblings: true, argsIgnorePattern: '^_' },

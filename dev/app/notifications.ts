@@ -1,0 +1,3 @@
+import type { NotificationService } from '@/services/notifications';
+
+export const notifications = {} as NotificationService;

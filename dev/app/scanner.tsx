@@ -1,0 +1,3 @@
+import type { ScannerService } from '@/services/scanner';
+
+export const scanner = {} as ScannerService;

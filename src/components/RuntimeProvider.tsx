@@ -1,0 +1,54 @@
+/** Opens the runtime for the screens, and runs it whenever the app is in the foreground. */
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { RuntimeContext } from '@/hooks/useRuntime';
+import { runtimeFor } from '@/runtime/runtime';
+import { DatabaseInUseError, type Services } from '@/services/services';
+
+function onAppStateChange(listener: () => void) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+// "Inactive" is a system dialog over the app, which is no reason to stop.
+const isInForeground = () => AppState.currentState !== 'background';
+
+export function RuntimeProvider({ services, children }: PropsWithChildren<{ services: Services }>) {
+  const { t } = useTranslation();
+  const inForeground = useSyncExternalStore(onAppStateChange, isInForeground);
+  const {
+    data: runtime,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['runtime'],
+    queryFn: () => runtimeFor(services),
+    staleTime: Infinity,
+    structuralSharing: false,
+  });
+  useEffect(() => (inForeground ? runtime?.start() : undefined), [runtime, inForeground]);
+
+  if (runtime) return <RuntimeContext value={runtime}>{children}</RuntimeContext>;
+  if (!error) return null;
+  if (error instanceof DatabaseInUseError) {
+    return (
+      <EmptyState
+        icon="copy-outline"
+        title={t('common.start.inUseTitle')}
+        body={t('common.start.inUseBody')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t('common.start.failedTitle')}
+      body={t('common.start.failedBody')}
+      action={{ label: t('common.retry'), onPress: refetch }}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+/** A bottom sheet, and the one that asks before something is done. */
+import { useIsFocused } from '@react-navigation/native';
+import { lazy, Suspense, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+
+// The gesture and animation libraries are large, and the first screen does not need them.
+const SheetFrame = lazy(async () => ({
+  default: (await import('@/components/SheetFrame')).SheetFrame,
+}));
+
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function Sheet({ open, ...props }: SheetProps) {
+  const screenIsInFront = useIsFocused();
+  return <Suspense>{open && screenIsInFront && <SheetFrame {...props} />}</Suspense>;
+}
+
+interface ConfirmSheetProps extends SheetProps {
+  body: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => unknown;
+  destructive?: boolean;
+  busy?: boolean;
+}
+
+export function ConfirmSheet({
+  body,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  destructive,
+  busy,
+  children,
+  ...sheet
+}: ConfirmSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheet}>
+      <Text tone="muted">{body}</Text>
+      {children}
+      <Button
+        label={confirmLabel}
+        variant={destructive ? 'danger' : 'primary'}
+        busy={busy}
+        onPress={onConfirm}
+      />
+      <Button
+        label={cancelLabel ?? t('common.cancel')}
+        variant="secondary"
+        onPress={sheet.onClose}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+/** All text, by its role on the screen. */
+import { Text as NativeText, type TextProps } from 'react-native';
+
+const VARIANTS = {
+  title: 'text-2xl font-bold',
+  heading: 'text-lg font-semibold',
+  strong: 'text-base font-semibold',
+  body: 'text-base',
+  caption: 'text-sm',
+  small: 'text-xs',
+  /** Above a section or a figure. */
+  label: 'text-xs font-medium uppercase tracking-wider',
+  headline: 'font-mono text-4xl font-bold',
+  figure: 'font-mono text-lg font-bold',
+  mono: 'font-mono text-sm',
+};
+
+const TONES = {
+  text: 'text-text',
+  muted: 'text-muted',
+  onAccent: 'text-onAccent',
+  good: 'text-good',
+  caution: 'text-caution',
+  danger: 'text-danger',
+};
+
+export type Tone = keyof typeof TONES;
+
+interface Props extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+}
+
+export function Text({ variant = 'body', tone, className = '', ...props }: Props) {
+  const color = TONES[tone ?? (variant === 'label' ? 'muted' : 'text')];
+  return <NativeText className={`${VARIANTS[variant]} ${color} ${className}`} {...props} />;
+}

@@ -1,0 +1,3 @@
+export function SignInBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BlockBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HashrateChart(_: { minerId?: string }) {
+  return null;
+}

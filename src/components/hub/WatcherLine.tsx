@@ -1,0 +1,3 @@
+export function WatcherLine() {
+  return null;
+}

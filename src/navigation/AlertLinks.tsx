@@ -1,0 +1,3 @@
+export function AlertLinks() {
+  return null;
+}

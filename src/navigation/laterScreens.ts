@@ -1,0 +1,25 @@
+/** Every screen but the Dashboard. They load as one piece, after the first screen is up. */
+export { AccountScreen as Account } from '@/screens/account/AccountScreen';
+export { SignInScreen as SignIn } from '@/screens/account/SignInScreen';
+export { UpgradeScreen as Upgrade } from '@/screens/account/UpgradeScreen';
+export { AlertsScreen as Alerts } from '@/screens/alerts/AlertsScreen';
+export { MinerAlertsScreen as MinerAlerts } from '@/screens/alerts/MinerAlertsScreen';
+export { BulkChangeScreen as BulkChange } from '@/screens/controls/BulkChangeScreen';
+export { ChangeLogScreen as ChangeLog } from '@/screens/controls/ChangeLogScreen';
+export { ControlsScreen as Controls } from '@/screens/controls/ControlsScreen';
+export { PoolsScreen as Pools } from '@/screens/controls/PoolsScreen';
+export { TuningScreen as Tuning } from '@/screens/controls/TuningScreen';
+export { ArrangeScreen as Arrange } from '@/screens/dashboard/ArrangeScreen';
+export { ShareCardScreen as ShareCard } from '@/screens/dashboard/ShareCardScreen';
+export { HistoryScreen as History } from '@/screens/history/HistoryScreen';
+export { HubScreen as Hub } from '@/screens/hub/HubScreen';
+export { RemoteAlertsScreen as RemoteAlerts } from '@/screens/hub/RemoteAlertsScreen';
+export { AddMinerScreen as AddMiner } from '@/screens/miners/AddMinerScreen';
+export { EditMinerScreen as EditMiner } from '@/screens/miners/EditMinerScreen';
+export { MinerDetailScreen as MinerDetail } from '@/screens/miners/MinerDetailScreen';
+export { OddsScreen as Odds } from '@/screens/odds/OddsScreen';
+export { OnboardingScreen as Onboarding } from '@/screens/onboarding/OnboardingScreen';
+export { AboutScreen as About } from '@/screens/settings/AboutScreen';
+export { BackupScreen as Backup } from '@/screens/settings/BackupScreen';
+export { SettingsScreen as Settings } from '@/screens/settings/SettingsScreen';
+export { WidgetScreen as Widget } from '@/screens/settings/WidgetScreen';

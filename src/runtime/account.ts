@@ -1,0 +1,5 @@
+import type { RuntimePart } from '@/runtime/part';
+import type { Services } from '@/services/services';
+
+export type Account = RuntimePart;
+export const createAccount = (_: Services): Account => ({ start: () => () => undefined });

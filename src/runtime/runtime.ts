@@ -1,0 +1,85 @@
+/** Puts the app's parts together. It needs no screen, so the background task uses it too. */
+import { createMinerClient } from '@pitlamp/core/firmware/client';
+import { DRIVERS } from '@pitlamp/core/firmware/drivers';
+import { createEngine } from '@pitlamp/core/fleet/engine';
+import { openDatabase } from '@pitlamp/core/storage/database';
+
+import { applyLocale } from '@/i18n/locale';
+import { createAccount } from '@/runtime/account';
+import { createCoinFeed } from '@/runtime/coins';
+import { createControls } from '@/runtime/control';
+import { createHubLink } from '@/runtime/hub';
+import { createNotifier } from '@/runtime/notifications';
+import { currentPolicy, followPolicy } from '@/runtime/policy';
+import { createWidgetFeed } from '@/runtime/widget';
+import type { Services } from '@/services/services';
+import { storesLoaded } from '@/store/persisted';
+import { usePreferences } from '@/store/preferences';
+
+async function loadChoices() {
+  await storesLoaded();
+  usePreferences.subscribe(({ language, temperatureUnit }, before) => {
+    if (language === before.language && temperatureUnit === before.temperatureUnit) return;
+    void applyLocale(language, temperatureUnit);
+  });
+  const { language, temperatureUnit } = usePreferences.getState();
+  await applyLocale(language, temperatureUnit);
+}
+
+async function createRuntime(services: Services) {
+  const { clock, network, newId, transport, secureStorage: secrets } = services;
+  const [db] = await Promise.all([services.openSql().then(openDatabase), loadChoices()]);
+  const client = createMinerClient({ transport, clock, drivers: DRIVERS });
+  const account = createAccount(services);
+  const notifier = createNotifier(services);
+  const { notify } = notifier;
+  const engine = await createEngine({
+    db,
+    client,
+    clock,
+    network,
+    secrets,
+    newId,
+    notify,
+    policy: currentPolicy(),
+  });
+  followPolicy(engine.setPolicy);
+  const hub = await createHubLink({ services, db, engine, account, notify });
+  const { fleet } = hub;
+  const parts = {
+    account,
+    notifier,
+    hub,
+    coins: createCoinFeed({ services, account }),
+    controls: createControls({ services, db, client, fleet }),
+    widget: createWidgetFeed({ services, fleet }),
+  };
+
+  return {
+    services,
+    db,
+    client,
+    /** The phone's own engine. Screens use `fleet`, which may be a hub. */
+    engine,
+    fleet,
+    ...parts,
+    /** Starts all foreground work, and returns what ends it. */
+    start() {
+      fleet.start();
+      const stops = [...Object.values(parts).map((part) => part.start()), fleet.stop];
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}
+
+export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
+
+const runtimes = new WeakMap<Services, Promise<Runtime>>();
+
+/** The screens and the background task share one runtime, so that no alert is raised twice. */
+export function runtimeFor(services: Services) {
+  const runtime = runtimes.get(services) ?? createRuntime(services);
+  runtimes.set(services, runtime);
+  runtime.catch(() => runtimes.delete(services));
+  return runtime;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/Screen';
+
+export function ChangeLogScreen() {
+  return <Screen title="ChangeLog" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/Screen';
+
+export function ArrangeScreen() {
+  return <Screen title="Arrange" />;
+}

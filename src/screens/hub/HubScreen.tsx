@@ -1,0 +1,5 @@
+import { Screen } from '@/components/Screen';
+
+export function HubScreen() {
+  return <Screen title="Hub" />;
+}

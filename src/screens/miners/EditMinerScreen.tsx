@@ -1,0 +1,5 @@
+import { Screen } from '@/components/Screen';
+
+export function EditMinerScreen() {
+  return <Screen title="EditMiner" />;
+}
