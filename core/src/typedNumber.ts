@@ -54,9 +54,8 @@ export function readTypedNumber(
   if (readings.every(({ value }) => value === first.value)) return ok(first.value);
 
   const plausible = readings.filter(({ value }) => isPlausible(value));
-  const meant =
-    plausible.length === 1
-      ? plausible[0]
-      : plausible.find(({ mark }) => locale && (0.5).toLocaleString(locale).includes(mark));
+  const isOwnDecimal = ({ mark }: { mark: string }) =>
+    locale !== undefined && digits.includes(mark) && (0.5).toLocaleString(locale).includes(mark);
+  const meant = plausible.length === 1 ? plausible[0] : plausible.find(isOwnDecimal);
   return meant ? ok(meant.value) : fail('ambiguous');
 }
