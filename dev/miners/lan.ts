@@ -7,8 +7,10 @@ import type { HttpRequest, SocketRequest, Transport } from '@pitlamp/core/ports/
 import { serveStandIn } from './serve';
 import type { StandIn } from './standIn';
 
+const HOME_PREFIX = '127.0.10.';
+
 /** An address on the home network, by its last number. */
-export const homeAddress = (last: number) => `127.0.10.${last}`;
+export const homeAddress = (last: number) => `${HOME_PREFIX}${last}`;
 
 /** Where the phone can be, with the addresses that it has there. */
 const PLACES = {
@@ -20,6 +22,11 @@ const PLACES = {
 } satisfies Record<string, string[]>;
 export type Place = keyof typeof PLACES;
 
+const WIRED_AT_HOME: NetworkMonitor = {
+  localAddresses: async () => [homeAddress(3)],
+  onChange: () => () => undefined,
+};
+
 const FIRST_LEASE = 11;
 
 interface Wired {
@@ -27,11 +34,18 @@ interface Wired {
   close(): Promise<void>;
 }
 
-interface Options {
+export interface LanOptions {
   clock?: Clock;
   /** How stand-ins are reached: on ports of 127.0.0.1, or `inMemory`. */
   wire?: (standIn: StandIn) => Promise<Wired>;
+  /** Reaches addresses outside the home network, which are otherwise silent. */
+  beyond?: Transport;
 }
+
+const routed = (route: (host: string) => Promise<Transport>): Transport => ({
+  http: async (request) => (await route(request.host)).http(request),
+  socket: async (request) => (await route(request.host)).socket(request),
+});
 
 /** An empty address refuses nothing; the caller just waits. */
 function silenceOn(clock: Clock): Transport {
@@ -47,7 +61,7 @@ function silenceOn(clock: Clock): Transport {
   return { http: wait, socket: wait };
 }
 
-export function createLan({ clock = systemClock, wire = serveStandIn }: Options = {}) {
+export function createLan({ clock = systemClock, wire = serveStandIn, beyond }: LanOptions = {}) {
   const wires = new Map<StandIn, Promise<Wired>>();
   const hosts = new Map<string, StandIn>();
   const listeners = new Set<() => void>();
@@ -56,7 +70,8 @@ export function createLan({ clock = systemClock, wire = serveStandIn }: Options 
   let nextLease = FIRST_LEASE;
 
   async function route(host: string) {
-    const standIn = place === 'home' ? hosts.get(host) : undefined;
+    if (beyond && !host.startsWith(HOME_PREFIX)) return beyond;
+    const standIn = hosts.get(host);
     return (standIn && (await wires.get(standIn))?.transport) ?? silence;
   }
 
@@ -72,10 +87,6 @@ export function createLan({ clock = systemClock, wire = serveStandIn }: Options 
     return standIn;
   }
 
-  const transport: Transport = {
-    http: async (request) => (await route(request.host)).http(request),
-    socket: async (request) => (await route(request.host)).socket(request),
-  };
   const network: NetworkMonitor = {
     localAddresses: async () => PLACES[place],
     onChange(listener) {
@@ -85,8 +96,11 @@ export function createLan({ clock = systemClock, wire = serveStandIn }: Options 
   };
 
   return {
-    transport,
+    /** As the phone sees it, wherever it is. */
+    transport: routed(async (host) => (place === 'home' ? route(host) : silence)),
     network,
+    /** As a computer that stays at home sees it. */
+    atHome: { transport: routed(route), network: WIRED_AT_HOME },
     /** Resolves with its address, which is a new one unless it is given. */
     async plug(standIn: StandIn, host = lease()) {
       hosts.set(host, standIn);

@@ -1,0 +1,83 @@
+/** Sets a scene in the app without tapping through it. Tests and benchmarks share it. */
+import { createMinerClient } from '@pitlamp/core/firmware/client';
+import { DRIVERS } from '@pitlamp/core/firmware/drivers';
+import type { Fleet } from '@pitlamp/core/fleet/fleet';
+import type { NewMiner } from '@pitlamp/core/fleet/model';
+import type { Preferences } from '@pitlamp/core/preferences';
+import type { Tier } from '@pitlamp/core/tiers';
+import { expect, type Page } from '@playwright/test';
+
+import type { MachineOptions } from '../../dev/miners/machine';
+import type { StandInName } from '../../dev/miners/standIns';
+import type { PluggedMiner } from '../../dev/world/miners';
+import type { World } from '../../dev/world/world';
+
+/** The dev entry puts this in the page. */
+declare const pitlamp: () => Promise<{ fleet: Fleet }>;
+
+type Wanted = StandInName | (MachineOptions & { model: StandInName; name?: string });
+
+interface Scene {
+  /** `false` is a fresh install, which begins with Onboarding. */
+  onboarded?: boolean;
+  preferences?: Partial<Preferences>;
+  tier?: Tier;
+}
+
+function seedPreferences(state: object) {
+  const key = 'pitlamp.preferences';
+  if (location.protocol !== 'http:' || localStorage.getItem(key)) return;
+  localStorage.setItem(key, JSON.stringify({ state, version: 1 }));
+}
+
+export function driveApp(page: Page, world: World) {
+  const { transport } = world.lan.atHome;
+  const client = createMinerClient({ transport, clock: world.clock, drivers: DRIVERS });
+
+  async function probe(host: string): Promise<NewMiner> {
+    for (const driver of DRIVERS) {
+      const target = { host, port: 80, socketPort: 4028, driverId: driver.id };
+      const seen = await client.reach(target, driver.recognise);
+      if (!seen.ok || !seen.value) continue;
+      const login = driver.login?.factory ?? null;
+      const read = await client.read(target, { login });
+      if (read.ok) return { ...target, login, report: read.value };
+    }
+    throw new Error(`No miner answers at ${host}.`);
+  }
+
+  /** Adds a miner that is already plugged in. */
+  async function addMiner(plugged: PluggedMiner, name?: string) {
+    const probed = { ...(await probe(plugged.host)), name };
+    const add = () => page.evaluate(async (one) => (await pitlamp()).fleet.addMiner(one), probed);
+    let added = await add();
+    // A tier that was just switched may still be on its way to the app.
+    if (!added.ok) await expect.poll(async () => (added = await add())).toMatchObject({ ok: true });
+    if (!added.ok) throw new Error(added.error.reason);
+    return Object.assign(plugged, { id: added.value.id, name: added.value.name });
+  }
+
+  return {
+    addMiner,
+    setTier: world.backend.setTier,
+    /** Loads the app at a path. The scene counts only the first time, so it also reloads. */
+    async open(path = '/', { onboarded = true, preferences, tier }: Scene = {}) {
+      if (onboarded) await page.addInitScript(seedPreferences, { ...preferences, onboarded });
+      await page.goto(world.origin + path);
+      await page.evaluate(async () => void (await pitlamp()));
+      if (tier) await world.backend.setTier(tier);
+    },
+    /** Plugs in new stand-ins and adds them, in order. */
+    async addMiners(...wanted: Wanted[]) {
+      const added = [];
+      for (const one of wanted) {
+        const { model, name, ...options } =
+          typeof one === 'string' ? { model: one, name: undefined } : one;
+        added.push(await addMiner(await world.miners.plug(model, options), name));
+      }
+      return added;
+    },
+    /** One round of polls now, stored and alerted on. */
+    poll: () => page.evaluate(async () => (await pitlamp()).fleet.refresh()),
+  };
+}
