@@ -1,4 +1,46 @@
-/** Coin data and exchange rates. */
-import type { Feature } from '../context';
+/** Coin data and exchange rates: two open lists, and the job that fills them. */
+import { coinsApi } from '@pitlamp/core/contracts/coins';
+import { SECOND_MS } from '@pitlamp/core/time';
 
-export const coins: Feature = (_api, _context) => ({ jobs: [] });
+import type { Context, Feature } from '../context';
+import { refreshCoins } from './refresh';
+import { listCoins, listRates } from './store';
+
+const CACHE_CONTROL = 'public, max-age=60';
+/** How soon a copy of the backend sees what another copy's job has stored. */
+const REMEMBER_MS = 10 * SECOND_MS;
+
+/** Shares one query among all the requests of a while. A failed query is not remembered. */
+function remember<T>(clock: Context['clock'], query: () => Promise<T>) {
+  let known: { at: number; rows: Promise<T> } | null = null;
+  const forget = () => void (known = null);
+  return {
+    forget,
+    get() {
+      if (!known || Math.abs(clock.now() - known.at) >= REMEMBER_MS) {
+        known = { at: clock.now(), rows: query() };
+        known.rows.catch(forget);
+      }
+      return known.rows;
+    },
+  };
+}
+
+export const coins: Feature = (api, context) => {
+  const { db, clock } = context;
+  const lists = remember(clock, async () => ({
+    listCoins: await listCoins(db),
+    listRates: await listRates(db),
+  }));
+
+  for (const name of ['listCoins', 'listRates'] as const) {
+    api.open(coinsApi[name], async ({ http }) => {
+      const list = (await lists.get())[name];
+      http.header('Cache-Control', CACHE_CONTROL);
+      return list;
+    });
+  }
+
+  const run = () => refreshCoins(context).then(lists.forget);
+  return { jobs: [{ name: 'refresh-coins', schedule: '*/5 * * * *', atStart: true, run }] };
+};

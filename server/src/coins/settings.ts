@@ -1,3 +1,39 @@
-/** Where coin data comes from: zod schemas by environment variable. */
+/** Where coin data comes from. No source has a default. */
+import { coinSymbolSchema, type CoinSymbol } from '@pitlamp/core/coins/model';
+import { z } from 'zod';
 
-export const coinSettings = {};
+const urlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
+
+const feedSchema = z.strictObject({
+  url: urlSchema,
+  pointer: z.string().regex(/^$|^\//, 'must be a JSON Pointer such as /data/amount'),
+  headers: z.record(z.string(), z.string()).optional(),
+});
+const priceFeedSchema = feedSchema.extend({ invert: z.boolean().default(false) });
+const fxFeedSchema = feedSchema.extend({
+  base: z.string().trim().toUpperCase().length(3).default('USD'),
+});
+
+export type Feed = z.infer<typeof feedSchema>;
+export type PriceFeed = z.infer<typeof priceFeedSchema>;
+export type FxFeed = z.infer<typeof fxFeedSchema>;
+
+const jsonText = z.string().transform((text, context): unknown => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    context.addIssue('must be JSON such as {"url": "https://…", "pointer": "/price"}');
+    return z.NEVER;
+  }
+});
+
+const perCoin = <Suffix extends string, Schema extends z.ZodType>(suffix: Suffix, schema: Schema) =>
+  Object.fromEntries(
+    coinSymbolSchema.options.map((symbol) => [`${symbol}_${suffix}`, schema])
+  ) as Record<`${CoinSymbol}_${Suffix}`, Schema>;
+
+export const coinSettings = {
+  ...perCoin('NODE_URL', urlSchema.optional()),
+  ...perCoin('PRICE_FEED', jsonText.pipe(priceFeedSchema).optional()),
+  FX_FEED: jsonText.pipe(fxFeedSchema).optional(),
+};
