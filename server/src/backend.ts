@@ -3,6 +3,7 @@ import { createAdaptorServer } from '@hono/node-server';
 import { listen } from '@pitlamp/core/http/listen';
 import { systemClock } from '@pitlamp/core/ports/clock';
 
+import { accounts } from './accounts/feature';
 import { createBackendApi } from './app';
 import { coins } from './coins/feature';
 import type { Context } from './context';
@@ -10,7 +11,10 @@ import { createPool, openDatabase } from './database/database';
 import { startJobs } from './jobs';
 import { createLog } from './log';
 import { createMailer } from './mailer';
+import { pages } from './pages/feature';
+import { purchases } from './purchases/feature';
 import type { ReceiptVerifier } from './purchases/purchase';
+import { relay } from './relay/feature';
 import type { Settings } from './settings';
 
 interface Parts extends Partial<Pick<Context, 'clock' | 'log'>> {
@@ -22,7 +26,9 @@ interface Parts extends Partial<Pick<Context, 'clock' | 'log'>> {
 async function serve(context: Context, verifiers: ReceiptVerifier[]) {
   const { settings, db, pool, log } = context;
   const api = createBackendApi(context);
-  const features = [coins].map((feature) => feature(api, context));
+  const features = [accounts, purchases(verifiers), coins, relay, pages].map((feature) =>
+    feature(api, context)
+  );
   const jobs = features.flatMap((feature) => feature.jobs);
 
   const server = await listen(createAdaptorServer(api.app), settings.HOST, settings.PORT).catch(

@@ -17,6 +17,7 @@ const settingsSchema = z.object({
   PORT: z.coerce.number('must be a port from 0 to 65535').int().min(0).max(65535).default(8787),
   PUBLIC_URL: url(/^https?$/, 'https://api.example.com').optional(),
   TRUSTED_PROXIES: z.coerce.number('must be a count of proxies').int().min(0).default(0),
+  CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   PUSH_GATEWAY_URL: url(/^https?$/, 'http://gorush.internal:8088').optional(),
   ...purchaseSettings,
@@ -29,6 +30,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 const NEEDS = {
   GOOGLE_PACKAGE_NAME: 'GOOGLE_SERVICE_ACCOUNT',
   GOOGLE_SERVICE_ACCOUNT: 'GOOGLE_PACKAGE_NAME',
+  PUSH_GATEWAY_URL: 'APPLE_BUNDLE_ID',
 } satisfies Partial<Record<keyof Settings, keyof Settings>>;
 
 /** Fails with a line for each wrong setting. No line repeats a value, which could be a secret. */

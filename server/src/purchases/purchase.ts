@@ -38,8 +38,8 @@ export interface Purchase extends Standing {
   recheckAt?: number;
 }
 
-/** `unavailable` is no fault of the receipt. */
-export type Verdict = Result<Purchase, 'invalid' | 'unavailable'>;
+/** `gone` is a purchase that the store has closed; `unavailable` is no fault of the receipt. */
+export type Verdict = Result<Purchase, 'invalid' | 'gone' | 'unavailable'>;
 
 export interface ReceiptVerifier {
   store: string;

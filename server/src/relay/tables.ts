@@ -1,6 +1,19 @@
 /** The rows behind alerts away from home. */
 import type { Channel, Device } from '@pitlamp/core/contracts/relay';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
+
+export interface Message {
+  title: string;
+  body: string;
+  occurredAt: number;
+  isBlock: boolean;
+  /** The hub's events that it tells of; none in the backend's own messages. */
+  eventIds: string[];
+  /** The miner that a tap on it opens. */
+  minerId: string | null;
+}
+
+export type QueuedMessage = Selectable<RelayTables['outbox']>;
 
 export interface RelayTables {
   hubs: {
@@ -14,7 +27,13 @@ export interface RelayTables {
     unreachable: Generated<boolean>;
   };
   /** The ids that were taken, without their text: they stop repeats and count toward the limit. */
-  hubEvents: { accountId: string; eventId: string; isBlock: boolean; receivedAt: number };
+  hubEvents: {
+    accountId: string;
+    eventId: string;
+    /** Which hourly limit it counts toward; `null` if it shared another event's message. */
+    allowance: 'blocks' | 'others' | null;
+    receivedAt: number;
+  };
   devices: Device & { sessionId: string; accountId: string };
   /** Who tells a phone's user of an event: whichever of the push and the phone came first. */
   deviceEvents: {
@@ -25,19 +44,13 @@ export interface RelayTables {
     notedAt: number;
   };
   /** One row for each message and recipient, deleted once it is sent. */
-  outbox: {
+  outbox: Message & {
     id: Generated<string>;
     position: Generated<number>;
     accountId: string;
     channel: Channel;
     /** The phone that a push is for. */
     sessionId: string | null;
-    /** `null` for the backend's own messages. */
-    eventId: string | null;
-    isBlock: boolean;
-    title: string;
-    body: string;
-    occurredAt: number;
     queuedAt: number;
     dueAt: number;
   };

@@ -22,5 +22,9 @@ export async function up(db: Kysely<unknown>) {
       key text not null,
       primary key (store, key)
     );
+
+    create view standing_purchases as
+      select * from purchases p
+      where not exists (select from voided_purchases v where v.store = p.store and v.key = p.key);
   `.execute(db);
 }

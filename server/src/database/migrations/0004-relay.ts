@@ -17,7 +17,7 @@ export async function up(db: Kysely<unknown>) {
     create table hub_events (
       account_id uuid not null references hubs on delete cascade,
       event_id text not null,
-      is_block boolean not null,
+      allowance text,
       received_at bigint not null,
       primary key (account_id, event_id)
     );
@@ -48,7 +48,8 @@ export async function up(db: Kysely<unknown>) {
       account_id uuid not null references accounts on delete cascade,
       channel text not null,
       session_id uuid references sessions on delete cascade,
-      event_id text,
+      event_ids text[] not null,
+      miner_id text,
       is_block boolean not null,
       title text not null,
       body text not null,

@@ -1,0 +1,99 @@
+/** Empties the outbox. Each channel has its own lanes, so that one outage holds up no other. */
+import type { Channel } from '@pitlamp/core/contracts/relay';
+import { SECOND_MS } from '@pitlamp/core/time';
+
+import type { Context } from '../context';
+import { CHANNELS, type Outcome } from './channels';
+import { inTransaction } from './outbox';
+
+const LANES = 3;
+/** Short enough that the next turn of the minutely job finds the message due. */
+const RETRY_MS = 30 * SECOND_MS;
+
+/** Blocks go first; all else reaches each recipient in the order that it was queued. */
+const takeNext = ({ db, clock }: Context, channel: Channel) =>
+  db
+    .selectFrom('outbox')
+    .selectAll()
+    .where('channel', '=', channel)
+    .where('dueAt', '<=', clock.now())
+    .where((eb) => {
+      const ahead = eb
+        .selectFrom('outbox as ahead')
+        .select('ahead.id')
+        .whereRef('ahead.accountId', '=', 'outbox.accountId')
+        .whereRef('ahead.sessionId', 'is not distinct from', 'outbox.sessionId')
+        .whereRef('ahead.position', '<', 'outbox.position')
+        .where('ahead.dueAt', '<=', clock.now());
+      return eb('isBlock', '=', true).or(eb.not(eb.exists(ahead)));
+    })
+    .orderBy('isBlock', 'desc')
+    .orderBy('position')
+    .limit(1)
+    .forUpdate()
+    .skipLocked()
+    .executeTakeFirst();
+
+function settle({ db, clock }: Context, id: string, outcome: Outcome) {
+  if (outcome === 'finished') return db.deleteFrom('outbox').where('id', '=', id).execute();
+  const change =
+    outcome === 'retry'
+      ? { dueAt: clock.now() + RETRY_MS }
+      : ({ channel: 'email', sessionId: null } as const);
+  return db.updateTable('outbox').set(change).where('id', '=', id).execute();
+}
+
+/** The row stays locked while it is sent: no other copy takes it, and a crash frees it at once. */
+const sendNext = (outer: Context, channel: Channel) =>
+  inTransaction(outer, async (context) => {
+    const message = await takeNext(context, channel);
+    if (message) await settle(context, message.id, await CHANNELS[channel](context, message));
+    return message !== undefined;
+  });
+
+export function createCourier(context: Context) {
+  const lanes = { email: new Set<Promise<void>>(), push: new Set<Promise<void>>() };
+  let wakes = 0;
+  let isStopping = false;
+
+  async function runLane(channel: Channel) {
+    while (!isStopping) {
+      const wakesBefore = wakes;
+      if (!(await sendNext(context, channel)) && wakes === wakesBefore) return;
+    }
+  }
+
+  function addLane(channel: Channel) {
+    if (lanes[channel].size >= LANES) return;
+    const lane: Promise<void> = runLane(channel)
+      .catch((err: unknown) => context.log.error({ err, channel }, 'delivery failed'))
+      .finally(() => lanes[channel].delete(lane));
+    lanes[channel].add(lane);
+  }
+
+  function wake() {
+    wakes += 1;
+    addLane('email');
+    addLane('push');
+  }
+
+  async function idle() {
+    await Promise.all([...lanes.email, ...lanes.push]);
+  }
+
+  return {
+    /** Starts on what was just queued, without waiting for it. */
+    wake,
+    /** Resolves once all that is due has been tried. */
+    drain() {
+      for (let lane = 0; lane < LANES; lane += 1) wake();
+      return idle();
+    },
+    stop() {
+      isStopping = true;
+      return idle();
+    },
+  };
+}
+
+export type Courier = ReturnType<typeof createCourier>;

@@ -1,0 +1,35 @@
+/** Puts messages in the outbox, once for each recipient. */
+import type { Context } from '../context';
+import { createEntitlements } from '../purchases/entitlements';
+import { readAudience } from './audience';
+import type { Draft } from './messages';
+
+/** Runs `work` with a context whose `db` is one transaction. */
+export const inTransaction = <T>(context: Context, work: (context: Context) => Promise<T>) =>
+  context.db.transaction().execute((db) => work({ ...context, db }));
+
+export const isPremium = async (context: Context, accountId: string) =>
+  (await createEntitlements(context).ofAccount(accountId)).tier === 'premium';
+
+/** Returns the channels that will carry the messages: none for an account that has lapsed. */
+export async function enqueue(context: Context, accountId: string, drafts: Draft[]) {
+  const { db, clock } = context;
+  if (drafts.length === 0 || !(await isPremium(context, accountId))) return [];
+  const { delivery, recipients, channels } = await readAudience(context, accountId);
+  if (recipients.length === 0) return [];
+
+  const now = clock.now();
+  const rows = drafts
+    .map((draft) => ({ ...draft(delivery), accountId, queuedAt: now, dueAt: now }))
+    .flatMap((message) => recipients.map((recipient) => ({ ...message, ...recipient })));
+  // What waits for a retry goes first, so that "back online" never overtakes "offline".
+  const waiting = db
+    .selectFrom('outbox')
+    .select('id')
+    .where('accountId', '=', accountId)
+    .forUpdate()
+    .skipLocked();
+  await db.updateTable('outbox').set({ dueAt: now }).where('id', 'in', waiting).execute();
+  await db.insertInto('outbox').values(rows).execute();
+  return channels;
+}
