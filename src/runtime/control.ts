@@ -1,12 +1,20 @@
-import type { Fleet } from '@pitlamp/core/fleet/fleet';
-import type { MinerClient } from '@pitlamp/core/firmware/client';
-import type { Database } from '@pitlamp/core/storage/database';
-import type { RuntimePart } from '@/runtime/part';
+/** The controls, which talk to miners directly whether the phone or a hub watches them. */
+import { createControl } from '@pitlamp/core/control/control';
+import type { ControlParts } from '@pitlamp/core/control/parts';
+
 import type { Services } from '@/services/services';
 
-export const createControls = (_: {
-  services: Services;
-  db: Database;
-  client: MinerClient;
-  fleet: Fleet;
-}): RuntimePart => ({ start: () => () => undefined });
+export function createControls({
+  services: { clock, newId, secureStorage: secrets },
+  ...parts
+}: Pick<ControlParts, 'db' | 'client' | 'fleet'> & { services: Services }) {
+  const control = createControl({ ...parts, clock, newId, secrets });
+  return {
+    ...control,
+    start() {
+      void control.trials.resume();
+      // In the background a trial is watched for as long as the system lets the app run.
+      return () => undefined;
+    },
+  };
+}

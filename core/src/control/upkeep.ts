@@ -1,0 +1,45 @@
+/** Deletes what is stored of miners that left the fleet, wherever and whenever they were deleted. */
+import { Mutex } from 'async-mutex';
+
+import type { ControlParts } from './parts';
+import { forgetPools } from './storedPools';
+
+/** `release` is called for each such miner while it can still be reached. */
+export function createUpkeep(parts: ControlParts, release: (minerId: string) => Promise<void>) {
+  const { db, fleet } = parts;
+  const lock = new Mutex();
+  const isListed = (minerId: string) =>
+    fleet.state.getState().miners.some(({ id }) => id === minerId);
+
+  async function forget(minerId: string) {
+    await lock.runExclusive(() => forgetPools(parts, minerId));
+    await release(minerId);
+    await db.deleteFrom('changes').where('minerId', '=', minerId).execute();
+  }
+
+  async function sweep() {
+    const owners = await db
+      .selectFrom('poolConfigs')
+      .select('minerId')
+      .union(db.selectFrom('changes').select('minerId'))
+      .union(db.selectFrom('trials').select('minerId'))
+      .execute();
+    const gone = owners.map(({ minerId }) => minerId).filter((minerId) => !isListed(minerId));
+    await Promise.all(gone.map(forget));
+  }
+
+  // What a failed sweep leaves is found again by the next one.
+  const trySweep = () => void sweep().catch(() => undefined);
+  trySweep();
+
+  return {
+    /** Keeps `work` from storing anything for a deleted miner. `undefined` if it failed or did not run. */
+    whileListed: <T>(minerId: string, work: () => Promise<T>) =>
+      lock.runExclusive(async () =>
+        isListed(minerId) ? work().catch(() => undefined) : undefined
+      ),
+    close: fleet.state.subscribe(({ miners }, before) => {
+      if (miners !== before.miners && before.miners.some(({ id }) => !isListed(id))) trySweep();
+    }),
+  };
+}
