@@ -27,6 +27,7 @@ type Outcome<T> = Promise<Result<T, MinerFailure>>;
 
 export interface MinerClient {
   drivers: readonly Driver[];
+  clock: Clock;
   /** Talks to a host whose firmware is not known yet. */
   reach<T>(
     endpoint: Endpoint,
@@ -137,6 +138,7 @@ export function createMinerClient({ transport, clock, drivers }: Parts): MinerCl
 
   return {
     drivers,
+    clock,
     reach,
     operate,
     read: (target, options) => operate(target, (driver, link) => driver.read(link), options),

@@ -1,0 +1,68 @@
+/** Turns an address into a miner that can be added: recognised, logged in to and read once. */
+import type { MinerClient } from '../firmware/client';
+import type { Address, Endpoint, Login } from '../firmware/driver';
+import type { MinerFailure } from '../firmware/failure';
+import type { NewMiner } from '../fleet/model';
+import { fail, ok, type Result } from '../result';
+import { USUAL_PORTS } from './address';
+import { PATIENCE_MS } from './interview';
+import { recognise, type Sighting } from './recognise';
+
+/** `sighting` is there if the miner was recognised, as it always is when a login is at fault. */
+export type ProbeFailure = MinerFailure & { sighting?: Sighting };
+
+interface ProbeOptions {
+  /** The user's own. Without it, a miner that needs one is offered its factory login once. */
+  login?: Login | null;
+  signal?: AbortSignal;
+}
+
+type Probed = Promise<Result<NewMiner, ProbeFailure>>;
+
+/** A port that the user names may be the miner's web server or its raw socket. */
+async function locate(
+  client: MinerClient,
+  { host, port }: Address,
+  signal?: AbortSignal
+): Promise<Result<Endpoint, MinerFailure>> {
+  if (Object.values(USUAL_PORTS).includes(port)) return ok({ host, ...USUAL_PORTS });
+  const asWeb = { host, ...USUAL_PORTS, port };
+  const options = { signal, deadlineMs: PATIENCE_MS };
+  const page = await client.reach(asWeb, (link) => link.http('/'), options);
+  if (page.ok) return ok(asWeb);
+  return page.error.reason === 'unreachable' ? ok({ host, port, socketPort: port }) : page;
+}
+
+export async function probeSighting(
+  client: MinerClient,
+  sighting: Sighting,
+  { login: ownLogin = null, signal }: ProbeOptions = {}
+): Probed {
+  const target = { ...sighting.endpoint, driverId: sighting.driver.id };
+  async function readWith(login: Login | null): Probed {
+    const read = await client.read(target, { login, signal });
+    return read.ok
+      ? ok({ ...target, login, report: read.value })
+      : fail({ ...read.error, sighting });
+  }
+
+  const first = await readWith(ownLogin);
+  const factory = sighting.driver.login?.factory;
+  if (first.ok || first.error.reason !== 'login-needed' || ownLogin || !factory) return first;
+  const second = await readWith(factory);
+  // The user gave no login, so none of theirs was refused.
+  return !second.ok && second.error.reason === 'login-refused' ? first : second;
+}
+
+/** Takes an address as `parseAddress` gives it, or an endpoint whose two ports are known. */
+export async function probe(
+  client: MinerClient,
+  where: Address | Endpoint,
+  options: ProbeOptions = {}
+): Probed {
+  const { signal } = options;
+  const endpoint = 'socketPort' in where ? ok(where) : await locate(client, where, signal);
+  if (!endpoint.ok) return endpoint;
+  const sighting = await recognise(client, endpoint.value, { signal });
+  return sighting.ok ? probeSighting(client, sighting.value, options) : sighting;
+}
