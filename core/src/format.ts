@@ -75,6 +75,7 @@ export function createFormat(locale: string, temperatureUnit: TemperatureUnit = 
       return minutes ? `${minutes}m` : `${Math.floor(uptimeS)}s`;
     },
     time: dates({ hour: '2-digit', minute: '2-digit' }),
+    timeWithSeconds: dates({ hour: '2-digit', minute: '2-digit', second: '2-digit' }),
     day: dates({ month: 'short', day: 'numeric' }),
     date: dates({ year: 'numeric', month: 'short', day: 'numeric' }),
     dateTime: dates({ month: 'short', day: 'numeric', hour: '2-digit', minute: '2-digit' }),

@@ -1,6 +1,6 @@
 /** A bottom sheet, and the one that asks before something is done. */
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, Suspense, type PropsWithChildren } from 'react';
+import { lazy, Suspense, useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -17,10 +17,16 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-export function Sheet({ open, ...props }: SheetProps) {
+/** A modal covers every screen, so a sheet closes when another screen opens over its own. */
+function OpenSheet({ onClose, ...props }: Omit<SheetProps, 'open'>) {
   const screenIsInFront = useIsFocused();
-  return <Suspense>{open && screenIsInFront && <SheetFrame {...props} />}</Suspense>;
+  useEffect(() => {
+    if (!screenIsInFront) onClose();
+  }, [screenIsInFront, onClose]);
+  return <Suspense>{screenIsInFront && <SheetFrame onClose={onClose} {...props} />}</Suspense>;
 }
+
+export const Sheet = ({ open, ...props }: SheetProps) => open && <OpenSheet {...props} />;
 
 interface ConfirmSheetProps extends SheetProps {
   body: string;

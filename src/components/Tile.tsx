@@ -14,7 +14,9 @@ interface Props {
   label: string;
   /** `null` reads "not reported". */
   value: string | null;
-  footnote?: string;
+  footnote?: string | null;
+  /** For the one figure that a screen is about. */
+  headline?: boolean;
   icon?: IconName;
   tone?: Tone;
 }
@@ -26,6 +28,7 @@ export function Figure({
   footnote,
   icon,
   tone,
+  headline,
   className = '',
 }: Props & { className?: string }) {
   const { t } = useTranslation();
@@ -42,7 +45,7 @@ export function Figure({
           {t('common.notReported')}
         </Text>
       ) : (
-        <Text variant="figure" tone={tone}>
+        <Text variant={headline ? 'headline' : 'figure'} tone={tone}>
           {value}
         </Text>
       )}

@@ -1,0 +1,7 @@
+/** Words a figure, or passes on that it is missing. */
+export const ifReported = (figure: number | null | undefined, word: (figure: number) => string) =>
+  figure === null || figure === undefined ? null : word(figure);
+
+/** Joins the facts that there are into one line. */
+export const factLine = (...facts: (string | null | undefined | false)[]) =>
+  facts.filter(Boolean).join(' · ');
