@@ -63,5 +63,3 @@ export async function startMailbox() {
     close: () => new Promise<void>((resolve) => server.close(() => resolve())),
   });
 }
-
-export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;

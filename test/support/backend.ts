@@ -4,11 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { ok } from '@pitlamp/core/result';
 import { startBackend } from '@pitlamp/server/backend';
 import { createLog } from '@pitlamp/server/log';
-import { readSettings } from '@pitlamp/server/settings';
 
-import { createDatabase } from '../../dev/backend/database';
-import { startGateway } from '../../dev/backend/gateway';
-import { startMailbox } from '../../dev/backend/mailbox';
+import { startSurroundings } from '../../dev/backend/surroundings';
 import { createManualClock } from './clock';
 
 /** A store that sells the lifetime plan for any token. */
@@ -40,28 +37,14 @@ export async function requestAt(url, method, path, { token, body, headers } = {}
 }
 
 export async function startTestBackend({ env = {}, clock = createManualClock() } = {}) {
-  const database = await createDatabase();
-  const [mailbox, gateway] = await Promise.all([startMailbox(), startGateway()]);
-  const environment = {
-    DATABASE_URL: database.url,
-    SMTP_URL: mailbox.url,
-    MAIL_FROM: 'Pitlamp <alerts@pitlamp.test>',
-    SERVER_SECRET: randomUUID(),
-    PORT: '0',
-    PUSH_GATEWAY_URL: gateway.url,
-    APPLE_BUNDLE_ID: 'test.pitlamp',
-    ...env,
-  };
-  const settings = readSettings(environment);
-  if (!settings.ok) throw new Error(settings.error.join('\n'));
-
+  const { environment, settings, mailbox, gateway, close } = await startSurroundings(env);
   const logLines: string[] = [];
   const log = createLog('debug', { write: (line) => void logLines.push(line) });
   const running = new Set();
 
   /** Starts a copy on the same database. */
   async function startCopy(port = 0) {
-    const parts = { settings: { ...settings.value, PORT: port }, clock, log };
+    const parts = { settings: { ...settings, PORT: port }, clock, log };
     const copy = await startBackend({ ...parts, verifiers: [generousStore] });
     running.add(copy);
     return { ...copy, stop: async () => void (running.delete(copy) && (await copy.stop())) };
@@ -107,7 +90,7 @@ export async function startTestBackend({ env = {}, clock = createManualClock() }
     },
     async stop() {
       await Promise.all([...running].map((copy) => copy.stop()));
-      await Promise.all([mailbox.close(), gateway.close(), database.drop()]);
+      await close();
     },
   };
 }
