@@ -9,7 +9,7 @@ const joined = (parts: string[]) => parts.filter(Boolean).join(' · ');
 const describe = (model: WidgetModel, now: number): Omit<Panel, 'title'> => ({
   note: joined([updatedLabel(model, now), model.hint]),
   rows: [
-    { title: model.headline, detail: joined(model.totals) },
+    { title: model.headline, detail: model.totals },
     ...model.rows.map(({ name, address, tone, cells, status }) => ({
       title: name,
       tone,
