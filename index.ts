@@ -1,7 +1,11 @@
-/** The phone's entry: the app on the real device services. */
+/** The phone's entry: the app and its background task, on the real device services. */
 import { registerRootComponent } from 'expo';
 
+import { runBackgroundRound } from '@/runtime/background';
+
 import { createApp } from './App';
+import { scheduleInBackground } from './native/background';
 import { nativeServices } from './native/services';
 
+scheduleInBackground(() => runBackgroundRound(nativeServices));
 registerRootComponent(createApp(nativeServices));
