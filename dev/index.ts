@@ -4,9 +4,13 @@ import { registerRootComponent } from 'expo';
 import { runtimeFor } from '@/runtime/runtime';
 
 import { createApp } from '../App';
+import { hearHistoryRequests } from './app/history';
 import { devServices } from './app/services';
 
+const runtime = () => runtimeFor(devServices);
+
+hearHistoryRequests(runtime);
 // For the browser's console, and for tests that set a scene without tapping through it.
-Object.assign(window, { pitlamp: () => runtimeFor(devServices) });
+Object.assign(window, { pitlamp: runtime });
 
 registerRootComponent(createApp(devServices));

@@ -1,6 +1,8 @@
 /** The settings of `npm run dev`. It needs none. */
 import { createServer } from 'node:net';
 
+import { parseAddress } from '@pitlamp/core/discovery/address';
+
 import { listen } from './listen';
 
 /** A browser keeps the app's data by port, so the same one is tried first each time. */
@@ -16,7 +18,9 @@ async function firstFree(ports: number[]) {
 }
 
 function hostOf(entry: string) {
-  return new URL(entry.includes('://') ? entry : `http://${entry}`).hostname;
+  const address = parseAddress(entry);
+  if (address.ok) return address.value.host;
+  throw new Error(`"${entry}" in PITLAMP_DEV_MINERS is not an IPv4 address or a hostname.`);
 }
 
 export async function readSettings({

@@ -1,8 +1,9 @@
 /** Sets a scene in the app without tapping through it. Tests and benchmarks share it. */
+import { USUAL_PORTS } from '@pitlamp/core/discovery/address';
+import { probe } from '@pitlamp/core/discovery/probe';
 import { createMinerClient } from '@pitlamp/core/firmware/client';
 import { DRIVERS } from '@pitlamp/core/firmware/drivers';
 import type { Fleet } from '@pitlamp/core/fleet/fleet';
-import type { NewMiner } from '@pitlamp/core/fleet/model';
 import type { Preferences } from '@pitlamp/core/preferences';
 import type { Tier } from '@pitlamp/core/tiers';
 import { expect, type Page } from '@playwright/test';
@@ -34,21 +35,11 @@ export function driveApp(page: Page, world: World) {
   const { transport } = world.lan.atHome;
   const client = createMinerClient({ transport, clock: world.clock, drivers: DRIVERS });
 
-  async function probe(host: string): Promise<NewMiner> {
-    for (const driver of DRIVERS) {
-      const target = { host, port: 80, socketPort: 4028, driverId: driver.id };
-      const seen = await client.reach(target, driver.recognise);
-      if (!seen.ok || !seen.value) continue;
-      const login = driver.login?.factory ?? null;
-      const read = await client.read(target, { login });
-      if (read.ok) return { ...target, login, report: read.value };
-    }
-    throw new Error(`No miner answers at ${host}.`);
-  }
-
   /** Adds a miner that is already plugged in. */
   async function addMiner(plugged: PluggedMiner, name?: string) {
-    const probed = { ...(await probe(plugged.host)), name };
+    const found = await probe(client, { host: plugged.host, ...USUAL_PORTS });
+    if (!found.ok) throw new Error(`${plugged.model} could not be read: ${found.error.reason}`);
+    const probed = { ...found.value, name };
     const add = () => page.evaluate(async (one) => (await pitlamp()).fleet.addMiner(one), probed);
     let added = await add();
     // A tier that was just switched may still be on its way to the app.
