@@ -49,3 +49,13 @@ export function joinEntitlements(...words: (Entitlement | null)[]): Entitlement 
   const checks = (grants.length > 0 ? grants : known).map((word) => word.checkedAt);
   return entitlementFrom(grants, Math.max(...checks));
 }
+
+/** A store can swap only its own subscription. Beside another store's, a second would bill twice. */
+export function isWorthBuying(
+  plan: PlanId,
+  held: Entitlement['source'],
+  billedHere: PlanId | null
+) {
+  if (held === 'lifetime' || plan === held || plan === billedHere) return false;
+  return plan === 'lifetime' || held === 'none' || billedHere !== null;
+}

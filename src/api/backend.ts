@@ -6,10 +6,9 @@ import axios from 'axios';
 
 const TIMEOUT_MS = 8 * SECOND_MS;
 
-export const unreachable = (message: string) =>
-  fail({ code: 'unreachable', message, status: null });
+const NO_BACKEND = fail({ code: 'unreachable', message: 'This build has none.', status: null });
 
 export const createBackend = (backendUrl: string | null): Caller =>
   backendUrl === null
-    ? async () => unreachable('This build has no backend.')
+    ? async () => NO_BACKEND
     : createCaller(axios.create({ baseURL: backendUrl, timeout: TIMEOUT_MS }));

@@ -26,7 +26,7 @@ export function createAccount(services: Services) {
   let receipts: Receipt[] = [];
   /** The tokens of the receipts that the account has had its answer on. */
   const shown = new Set<string>();
-  let lastCheck = Promise.resolve();
+  let lastCheck = Promise.resolve(true);
 
   function hearStore(answer: Result<Holdings, BillingFailure>) {
     if (!answer.ok) return answer;
@@ -43,6 +43,7 @@ export function createAccount(services: Services) {
     return code;
   }
 
+  /** False if the backend should have answered and did not. */
   async function askAccount(restore: boolean) {
     const due = receipts.filter(({ token }) => restore || !shown.has(token));
     const refusals = await Promise.all(due.map((receipt) => showReceipt(receipt, restore)));
@@ -52,6 +53,7 @@ export function createAccount(services: Services) {
     }
     const reply = await session.call(accountApi.entitlement, {});
     if (reply.ok) useAccount.setState({ fromAccount: toEntitlement(reply.value) });
+    return reply.ok || reply.error.code === 'unauthorized';
   }
 
   /** One at a time, so that an older answer never lands on a newer one. */
@@ -64,10 +66,12 @@ export function createAccount(services: Services) {
     if (email === null && hasLapsed) useAccount.setState({ fromAccount: null });
   }
 
+  /** Asks both sides, and names one that was silent. */
   async function refresh() {
-    hearStore(await billing.getEntitlement());
+    const fromStore = hearStore(await billing.getEntitlement());
     dropLapsedWord();
-    await checkAccount();
+    if (!(await checkAccount())) return 'backend';
+    return fromStore.ok ? null : 'store';
   }
 
   /** The store's word takes effect at once. The backend hears of it without being waited for. */
@@ -95,11 +99,12 @@ export function createAccount(services: Services) {
     start() {
       const stopListening = billing.onChange(() => void refresh());
       let cancel: () => void;
-      (function round() {
+      function round() {
         cancel = clock.after(HOUR_MS, round);
         // Reading the account is also what keeps its session from expiring.
         void Promise.all([refresh(), finishSignOut(), session.call(accountApi.me, {})]);
-      })();
+      }
+      round();
       return () => {
         stopListening();
         cancel();

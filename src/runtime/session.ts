@@ -4,7 +4,7 @@ import type { Language } from '@pitlamp/core/format';
 import type { Caller } from '@pitlamp/core/http/caller';
 import { done, fail } from '@pitlamp/core/result';
 
-import { createBackend, unreachable } from '@/api/backend';
+import { createBackend } from '@/api/backend';
 import type { Services } from '@/services/services';
 import { SIGNED_OUT, useAccount } from '@/store/account';
 
@@ -13,6 +13,7 @@ const TOKEN_KEY = 'account.token';
 const ENDED_TOKEN_KEY = 'account.ended-token';
 
 const NO_SESSION = fail({ code: 'unauthorized', message: 'Nobody is signed in.', status: null });
+const NO_STORAGE = fail({ code: 'storage', message: 'Secure storage failed.', status: null });
 
 export function createSession({ backendUrl, secureStorage: secrets }: Services) {
   const backend = createBackend(backendUrl);
@@ -29,7 +30,7 @@ export function createSession({ backendUrl, secureStorage: secrets }: Services) 
     const askedIn = generation;
     // A keychain can be locked, which says nothing about the session.
     const token = await secrets.get(TOKEN_KEY).catch(() => undefined);
-    if (token === undefined) return unreachable('Secure storage is not available.');
+    if (token === undefined) return NO_STORAGE;
 
     const reply = token === null ? NO_SESSION : await backend(contract, { ...request, token });
     if (askedIn !== generation) return NO_SESSION;
@@ -65,7 +66,11 @@ export function createSession({ backendUrl, secureStorage: secrets }: Services) 
     async signIn(email: string, code: string) {
       const reply = await backend(accountApi.signIn, { body: { email, code } });
       if (!reply.ok) return reply;
-      await secrets.set(TOKEN_KEY, reply.value.token);
+      try {
+        await secrets.set(TOKEN_KEY, reply.value.token);
+      } catch {
+        return NO_STORAGE;
+      }
       const isReturning = useAccount.getState().expiredEmail === email;
       become(isReturning ? { email, expiredEmail: null } : { ...SIGNED_OUT, email });
       return done;

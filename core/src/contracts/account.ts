@@ -14,7 +14,7 @@ export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.emai
 export const signInCodeSchema = z
   .string()
   .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'A code has six digits');
+  .regex(/^\d{6}$/);
 
 /** The backend only keeps `url` for the user's next phone, and never dials it. */
 export const pairingSchema = z.object({

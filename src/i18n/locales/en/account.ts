@@ -8,7 +8,11 @@ export const account = {
   lastChecked: 'Last checked',
   notChecked: 'not yet',
   checkNow: 'Check now',
-  checkFailed: 'The server did not answer, so the last known tier stays.',
+  silent: {
+    store: 'Store unavailable',
+    backend: 'The server did not answer',
+    body: 'Your last known tier stays in force.',
+  },
   upgrade: 'Upgrade or restore',
   managePlan: 'Manage Premium',
   ownedElsewhere: {
@@ -24,7 +28,6 @@ export const account = {
     action: 'Sign out',
     title: 'Sign out?',
     body: 'Your miners and history stay. This phone stops getting pushed alerts, and keeps Premium only if its own store sold it.',
-    failed: 'Signing out failed. Unlock the phone, then try again.',
   },
   remove: {
     action: 'Delete account',
@@ -53,6 +56,7 @@ export const account = {
   },
   failure: {
     unreachable: 'The server did not answer. Check your connection, then try again.',
+    storage: 'The phone’s secure storage could not be used. Try again.',
     unauthorized: 'Your session has ended. Sign in again.',
     'rate-limited': 'That was too many tries. Wait a while, then try again.',
     'wrong-code': 'That code is wrong or has expired. Check it, or send a new one.',

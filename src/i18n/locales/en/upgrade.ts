@@ -32,10 +32,12 @@ export const upgrade = {
   },
   charge: {
     monthly: '{{price}} a month until you cancel.',
-    monthly_trial: '{{trial}}, then {{price}} a month until you cancel.',
     yearly: '{{price}} a year until you cancel.',
-    yearly_trial: '{{trial}}, then {{price}} a year until you cancel.',
     lifetime: 'One payment of {{price}}.',
+  },
+  chargeAfterTrial: {
+    monthly: '{{trial}}, then {{price}} a month until you cancel.',
+    yearly: '{{trial}}, then {{price}} a year until you cancel.',
   },
   subscribe: 'Subscribe',
   startTrial: 'Start free trial',
