@@ -1,0 +1,20 @@
+/** A miner's reason for turning a command down, made safe to show. */
+import { MinerError } from '../failure';
+import { text } from '../fields';
+
+const MAX_REASON_LENGTH = 160;
+/** Anything shorter is a filler such as `x`, and hiding it would eat the words around it. */
+const MIN_SECRET_LENGTH = 3;
+const WALLET_LIKE = /\S*[a-z\d]{24}\S*/gi;
+const HIDDEN = '…';
+
+/** `secrets` are what the command carried, since miners quote a command back. */
+export function refusal(words: unknown, secrets: string[] = []) {
+  const reason = secrets
+    .filter(({ length }) => length >= MIN_SECRET_LENGTH)
+    .sort((a, b) => b.length - a.length)
+    .reduce((rest, secret) => rest.replaceAll(secret, HIDDEN), text(words) ?? '')
+    .replace(WALLET_LIKE, HIDDEN)
+    .slice(0, MAX_REASON_LENGTH);
+  return new MinerError('rejected', reason || undefined);
+}
