@@ -1,15 +1,19 @@
 /** One change for many miners. It is fitted to each, and each then takes the usual write path. */
+import type { Capability } from '../firmware/report';
 import { fail, ok, type Result } from '../result';
 import type { Change, Control } from './control';
 import type { Obstacle } from './model';
 import type { Preview } from './plan';
 import type { PoolDraft, PoolsView } from './poolDrafts';
-import { presetKey, type PresetLabel } from './presets';
+import { isTunable, presetKey, type PresetLabel } from './presets';
 
 export type BulkRequest =
   | { kind: 'restart' }
   | { kind: 'preset'; label: PresetLabel }
   | { kind: 'pools'; pools: PoolDraft[] };
+
+export const canTake = (kind: BulkRequest['kind'], capabilities: Capability[]) =>
+  kind === 'preset' ? isTunable(capabilities) : capabilities.includes(kind);
 
 /** A wallet or user name, or an e-mail address. What follows it names the single miner. */
 const ACCOUNT = /^(?:[^@.]*(?:\.[^@.]*)?@[^.]+\.[^.]+|[^.]*)/;

@@ -67,8 +67,6 @@ export const outcomeSchema = z.discriminatedUnion('status', [
 ]);
 export type Outcome = z.infer<typeof outcomeSchema>;
 
-export const tookHold = ({ status }: Outcome) => status === 'applied' || status === 'needs-restart';
-
 export type PoolField = 'url' | 'worker' | 'password';
 
 export type PoolProblem = { field: PoolField } & (

@@ -2,7 +2,7 @@
 import type { MinerPool } from '../firmware/control';
 import { fail, ok, type Result } from '../result';
 import { MINUTE_MS, SECOND_MS } from '../time';
-import { tookHold, type Obstacle, type PoolLine } from './model';
+import type { Obstacle, PoolLine } from './model';
 import type { ControlParts } from './parts';
 import type { Job, Planned, Sight } from './plan';
 import {
@@ -17,7 +17,7 @@ import {
 } from './poolDrafts';
 import { markActivePool, readSavedPools, savePools } from './storedPools';
 import type { Credentials, Visits } from './visits';
-import type { Write } from './writePath';
+import { tookHold, type Write } from './writePath';
 
 export interface PoolsChange {
   kind: 'pools';
@@ -124,7 +124,7 @@ export function createPools(
       const job: Job = { topic: 'pools', plan: (sight) => planPools(change, sight) };
       const written = await write(minerId, job, credentials);
       if (!written.ok) await store(minerId, basis.saved);
-      else if (tookHold(written.value)) await store(minerId, sentPools(change));
+      else if (tookHold(written)) await store(minerId, sentPools(change));
       return written;
     },
   };

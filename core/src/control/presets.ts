@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import type { SettingsSheet } from '../firmware/control';
+import type { Capability } from '../firmware/report';
 import { isWithin, rangeOf } from './limits';
 import { keysOf, pick, TUNING_KEYS, type NumberKey, type Tuning } from './model';
 import { differingKeys } from './settingsPlan';
@@ -25,6 +26,16 @@ export interface Preset {
 /** The same for one preset on every model. */
 export const presetKey = (label: PresetLabel) =>
   'grade' in label ? label.grade : `saved:${label.name.toLowerCase()}`;
+
+const TUNING_CAPABILITIES: Capability[] = [
+  'frequency',
+  'core-voltage',
+  'work-mode',
+  'power-target',
+];
+
+export const isTunable = (capabilities: Capability[]) =>
+  capabilities.some((capability) => TUNING_CAPABILITIES.includes(capability));
 
 const MODE_NAMES: Record<Grade, string[]> = {
   eco: ['eco', 'low', 'low-power', 'low power'],

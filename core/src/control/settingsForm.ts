@@ -79,3 +79,11 @@ export const settingsFormSchema = (
     }
     return wanted;
   });
+
+/** Authenticator apps show a code as "123 456". */
+export const oneTimeCodeFormSchema = z.object({
+  code: z
+    .string()
+    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/),
+});

@@ -27,6 +27,9 @@ export const isTurnedAway = (obstacle: Obstacle) =>
 export type Written = Result<Outcome, Obstacle>;
 export type Write = (minerId: string, job: Job, credentials?: Credentials) => Promise<Written>;
 
+export const tookHold = (written: Written) =>
+  written.ok && (written.value.status === 'applied' || written.value.status === 'needs-restart');
+
 export function createWritePath({ db, clock, fleet }: ControlParts, visits: Visits): Write {
   const announce = (minerId: string, topic: Topic) =>
     new Promise<void>((resolve) => {

@@ -1,11 +1,11 @@
 /** Takes a miner off a trial that did not pass. */
 import { planCommand } from '../commandPlans';
 import { raisedKeys } from '../limits';
-import { keysOf, pick, tookHold, type Obstacle, type SettingKey } from '../model';
+import { keysOf, pick, type Obstacle, type SettingKey } from '../model';
 import type { Job, Sight } from '../plan';
 import { differingKeys, planRestore } from '../settingsPlan';
 import type { Visits } from '../visits';
-import { isTurnedAway, type Write } from '../writePath';
+import { isTurnedAway, tookHold, type Write } from '../writePath';
 import { isHot } from './judge';
 import type { Trial } from './model';
 
@@ -50,7 +50,7 @@ export async function takeWayBack(
     },
   });
   if (!written.ok && written.error.reason !== 'unchanged') return stageAfter(written.error);
-  if (written.ok && !tookHold(written.value)) return 'stuck';
+  if (written.ok && !tookHold(written)) return 'stuck';
 
   // Old settings that are stored already may still be waiting for their restart.
   const needsRestart = written.ok
@@ -58,6 +58,6 @@ export async function takeWayBack(
     : trial.restarts && !unsafe.length;
   const restarted = needsRestart ? await write(minerId, RESTART) : null;
   if (restarted && !restarted.ok) return stageAfter(restarted.error);
-  if (restarted && !tookHold(restarted.value)) return 'stuck';
+  if (restarted && !tookHold(restarted)) return 'stuck';
   return unsafe.length ? 'left-lower' : 'reverted';
 }

@@ -1,1 +1,81 @@
-export const tuning = {} as const;
+export const tuning = {
+  title: 'Tuning presets',
+  lockedTitle: 'Tuning presets need Premium',
+  lockedBody:
+    'Try Eco, Stock, Performance or your own presets. Each is measured, and undone if it does not pass.',
+  presets: 'Presets',
+  noPresets:
+    'This miner lists no values to draw presets from. Set it under Controls, then save your own.',
+  grade: { eco: 'Eco', stock: 'Stock', performance: 'Performance' },
+  inUse: 'In use',
+  howItWorks:
+    'A preset runs as a trial. On heat, errors or lost hashrate, Pitlamp puts the old tuning back.',
+  keepOpen: 'Keep Pitlamp open during the trial',
+  keepOpenBody:
+    'It can only judge and undo a trial while it is open. One that is cut short is undone.',
+  own: {
+    title: 'Your presets',
+    hint: 'Offered on every {{model}}.',
+    name: 'Name for the current tuning',
+    save: 'Save as preset',
+    invalid: 'Enter a name of up to {{max}} characters.',
+    taken: 'You already have a preset of that name for this model.',
+    delete: 'Delete {{name}}',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteBody: 'Miners that run on it are not changed.',
+  },
+  trial: {
+    title: 'Trial: {{preset}}',
+    progress: 'Trial progress',
+    minutesLeft_one: 'About {{count}} minute left',
+    minutesLeft_other: 'About {{count}} minutes left',
+    before: 'Before',
+    after: 'After',
+    keep: 'Keep it',
+    goBack: 'Go back now',
+    figure: {
+      hashrateThs: 'Hashrate',
+      powerW: 'Power',
+      efficiencyJth: 'Efficiency',
+      chipTempC: 'Chip',
+      vrTempC: 'Regulator',
+    },
+    stage: {
+      starting: 'Starting',
+      running: 'On trial',
+      reverting: 'Going back',
+      stuck: 'Needs you',
+      kept: 'Kept',
+      reverted: 'Reverted',
+      'left-lower': 'Ended lower',
+    },
+    stageBody: {
+      starting: 'The preset is being applied.',
+      reverting: 'The old tuning goes back as soon as the miner answers.',
+      stuck: 'The miner did not take its old tuning back, and may still be on the preset.',
+      kept: 'The miner stays on this preset. You can undo it in the change log.',
+      reverted: 'The miner is on its old tuning.',
+      'left-lower':
+        'Nothing was turned back up, since more heat could harm the miner. Check its cooling and its settings.',
+    },
+    cause: {
+      heat: 'It ran too hot.',
+      errors: 'It made too many errors.',
+      'lost-hashrate': 'It lost hashrate.',
+      silence: 'It stopped answering.',
+      retuned: 'Its tuning was changed during the trial.',
+      interrupted: 'The trial was cut short while Pitlamp was closed.',
+      cancelled: 'You ended the trial.',
+      'not-applied': 'The miner did not confirm the preset.',
+    },
+  },
+  banner: {
+    running_one: '{{name}} is trying a preset',
+    running_other: '{{count}} miners are trying a preset',
+    unsettled_one: '{{name}} is not back on its old tuning yet',
+    unsettled_other: '{{count}} miners are not back on their old tuning yet',
+    failed_one: 'The trial on {{name}} did not pass',
+    failed_other: 'The trials on {{count}} miners did not pass',
+    see: 'See {{name}}',
+  },
+} as const;
