@@ -15,18 +15,21 @@ const OFFLINE = {
   BROWSER: 'none',
 };
 
-const optionsWith = (settings: Record<string, string>) => ({
-  cwd: PROJECT_ROOT,
-  env: { ...process.env, ...OFFLINE, ...settings },
-});
-
-/** Starts a command that keeps running, and shows its output. */
+/** Starts a command that keeps running. */
 export const spawnExpo = (args: string[]) =>
   spawn(process.execPath, [CLI, ...args], {
-    ...optionsWith({}),
+    cwd: PROJECT_ROOT,
+    env: { ...process.env, ...OFFLINE },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
 
 /** Runs a command to its end. A failure rejects with what the command printed. */
-export const runExpo = (args: string[], settings: Record<string, string> = {}) =>
-  promisify(execFile)(process.execPath, [CLI, ...args], optionsWith(settings));
+export const runExpo = (
+  args: string[],
+  settings: Record<string, string> = {},
+  cwd = PROJECT_ROOT
+) =>
+  promisify(execFile)(process.execPath, [CLI, ...args], {
+    cwd,
+    env: { ...process.env, ...OFFLINE, ...settings },
+  });
