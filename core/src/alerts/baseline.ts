@@ -15,12 +15,17 @@ const incidentSchema = z.object({
   /** A `listed` incident is in the Alerts list but has not notified. */
   stage: z.enum(['none', 'listed', 'notified']),
 });
-export type Incident = z.infer<typeof incidentSchema>;
+type Incident = z.infer<typeof incidentSchema>;
 
 const incidentTypeSchema = alertTypeSchema.extract(['offline', 'over-temp', 'not-hashing']);
 export type IncidentType = z.infer<typeof incidentTypeSchema>;
 
+/** A change that the user is about to make, which must raise no alert. */
+export const ownChangeSchema = z.enum(['restart', 'settings', 'pools']);
+
 export const baselineSchema = z.object({
+  /** Random. It goes into the id of each event, wherever this baseline is copied to. */
+  lineage: z.string(),
   /** The reading before. Without one, the next reading only sets the baseline. */
   last: z
     .object({
@@ -46,20 +51,24 @@ export const baselineSchema = z.object({
   /** For how long it has done no work; `null` while it works. */
   idleMs: figure,
   pools: z.object({
+    serial: z.int(),
     urls: z.array(z.string()),
     payouts: z.array(z.string()),
     onFallback: z.boolean(),
+    /** The user's own edit has yet to show; on some firmware that takes a restart. */
+    awaitsEdit: z.boolean(),
   }),
   incidents: z.record(incidentTypeSchema, incidentSchema),
   notifiedAt: z.partialRecord(alertTypeSchema, z.number()),
   /** When the user last announced each kind of change. */
-  announcedAt: z.partialRecord(z.enum(['restart', 'settings', 'pools']), z.number()),
+  announcedAt: z.partialRecord(ownChangeSchema, z.number()),
 });
 export type Baseline = z.infer<typeof baselineSchema>;
 
 const NO_INCIDENT: Incident = { serial: 0, stage: 'none' };
 
-export const EMPTY_BASELINE: Baseline = {
+export const emptyBaseline = (lineage: string): Baseline => ({
+  lineage,
   last: null,
   record: null,
   blocks: {
@@ -72,8 +81,8 @@ export const EMPTY_BASELINE: Baseline = {
   },
   heat: { hotReadings: 0, coolReadings: 0, belowMs: 0 },
   idleMs: null,
-  pools: { urls: [], payouts: [], onFallback: false },
+  pools: { serial: 0, urls: [], payouts: [], onFallback: false, awaitsEdit: false },
   incidents: { offline: NO_INCIDENT, 'over-temp': NO_INCIDENT, 'not-hashing': NO_INCIDENT },
   notifiedAt: {},
   announcedAt: {},
-};
+});

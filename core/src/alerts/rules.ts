@@ -44,3 +44,6 @@ export const heatThresholdC = (rules: readonly AlertRule[], minerId: string | nu
   findRule(rules, 'over-temp', minerId)?.thresholdC ??
   findRule(rules, 'over-temp', null)?.thresholdC ??
   HEAT_THRESHOLD_C.default;
+
+export const isMuted = ({ mutedUntil }: { mutedUntil: number | null }, now: number) =>
+  mutedUntil !== null && now < mutedUntil;

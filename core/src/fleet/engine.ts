@@ -1,51 +1,59 @@
 /** The engine: it polls the fleet, records its history and raises its alerts. */
-import type { AlertEvent, AlertType } from '../alerts/model';
-import type { Difficulties } from '../coins/model';
-import type { MinerClient } from '../firmware/client';
-import type { Clock } from '../ports/clock';
-import type { NetworkMonitor } from '../ports/network';
-import type { SecretStore } from '../ports/secrets';
-import type { Database } from '../storage/database';
-import type { Fleet, FleetResult } from './fleet';
-import type { AdoptOutcome, MergeOptions, MergeOutcome, Replica, Roster } from './transfer';
+import { createAlertCommands } from '../alerts/commands';
+import { createOutbox } from '../alerts/outbox';
+import { createHistory } from '../history/history';
+import { fail, ok } from '../result';
+import type { Fleet } from './fleet';
+import { createHandover, type Handover } from './handover';
+import { openLedger } from './ledger';
+import { createKeyring } from './logins';
+import { createMinerCommands } from './minerCommands';
+import type { EngineParts } from './parts';
+import type { Policy } from './policy';
+import { createPruning } from './pruning';
+import { createReader } from './reader';
+import { dossiersOf, isUnread, withLineUp } from './snapshot';
+import { createWatch } from './watch';
 
-/** What the host decides for the engine. */
-export interface Policy {
-  maxMiners: number;
-  alertTypes: readonly AlertType[];
-  /** How long a reading taken now is kept. */
-  retentionDays: number;
-  /** The user's own, shorter, limit on all readings. */
-  retentionCapDays: number | null;
-  difficulties: Difficulties;
-}
+export type { EngineParts, Policy };
 
-export interface EngineParts {
-  db: Database;
-  client: MinerClient;
-  clock: Clock;
-  network: NetworkMonitor;
-  secrets: SecretStore;
-  newId: () => string;
-  policy: Policy;
-  /** Raises one notification for these events, and tells whether it was delivered. */
-  notify: (events: AlertEvent[]) => Promise<boolean>;
-}
-
-export interface Engine extends Fleet {
+export interface Engine extends Fleet, Handover {
   setPolicy(policy: Policy): void;
-  exportRoster(): Roster;
-  /** Only adds. Miners are matched by hardware id, else by address. */
-  mergeRoster(roster: Roster, options: MergeOptions): FleetResult<MergeOutcome>;
-  exportReplica(): Replica;
-  /**
-   * Replaces this side's fleet with a hub's; history stays with each machine. An event that is new
-   * here and not silent notifies if `shouldNotify` says so.
-   */
-  adoptReplica(
-    replica: Replica,
-    shouldNotify: (event: AlertEvent) => boolean
-  ): FleetResult<AdoptOutcome>;
 }
 
-export declare function createEngine(parts: EngineParts): Promise<Engine>;
+export async function createEngine(given: EngineParts): Promise<Engine> {
+  const history = createHistory(given);
+  const ledger = await openLedger({ ...given, history });
+  const parts = { ...given, history, ledger, keyring: createKeyring(given.secrets) };
+  const outbox = createOutbox(parts);
+  const pruneIfDue = createPruning(parts);
+  const watch = createWatch({
+    ...parts,
+    outbox,
+    reader: createReader(parts),
+    afterRound: pruneIfDue,
+  });
+
+  return {
+    state: ledger.state,
+    start() {
+      parts.keyring.reload();
+      watch.start();
+    },
+    stop: watch.stop,
+    refresh: watch.refresh,
+    ...createMinerCommands({ ...parts, watch }),
+    ...createAlertCommands(parts),
+    ...createHandover({ ...parts, outbox, watch }),
+    setPolicy(policy) {
+      void ledger
+        .note((before) => withLineUp({ ...before, policy }, dossiersOf(before)))
+        .then(() => watch.pollSoon(isUnread));
+    },
+    async readHistory(query) {
+      await ledger.settled();
+      await pruneIfDue();
+      return history.read(query).then(ok, () => fail({ reason: 'storage' }));
+    },
+  };
+}

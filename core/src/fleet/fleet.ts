@@ -2,6 +2,7 @@
 import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { ownChangeSchema } from '../alerts/baseline';
 import type { AlertRule } from '../alerts/model';
 import type { HistoryQuery, Series } from '../history/model';
 import type { Result } from '../result';
@@ -15,8 +16,7 @@ export type FleetResult<T = void> = Promise<Result<T, FleetFailure>>;
 
 export type MinerEdit = z.infer<typeof minerEditSchema>;
 
-/** A change that the user is about to make, which must raise no alert. */
-export type OwnChange = 'restart' | 'settings' | 'pools';
+export type OwnChange = z.infer<typeof ownChangeSchema>;
 
 export interface Fleet {
   state: Pick<StoreApi<FleetState>, 'getState' | 'subscribe'>;

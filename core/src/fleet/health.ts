@@ -10,24 +10,25 @@ const NEAR_LIMIT_C = 3;
 const VR_LIMIT_C = 100;
 const REJECTS = { minShares: 100, ratio: 0.05 };
 
-export type HealthTone = 'success' | 'warning' | 'danger' | 'neutral';
+export type HealthTone = 'good' | 'caution' | 'danger' | 'muted';
+type HeatTone = 'text' | 'caution' | 'danger';
 
 /** In the order in which they are shown. */
 const BADGE_TONES = {
-  locked: 'neutral',
-  restarting: 'neutral',
+  locked: 'muted',
+  restarting: 'muted',
   offline: 'danger',
-  'login-needed': 'warning',
-  'login-refused': 'warning',
+  'login-needed': 'caution',
+  'login-refused': 'caution',
   overheated: 'danger',
   fault: 'danger',
   'no-pool': 'danger',
   'not-hashing': 'danger',
-  paused: 'neutral',
-  starting: 'neutral',
+  paused: 'muted',
+  starting: 'muted',
   hot: 'danger',
-  'fallback-pool': 'warning',
-  'rejected-shares': 'warning',
+  'fallback-pool': 'caution',
+  'rejected-shares': 'caution',
 } as const satisfies Record<string, HealthTone>;
 
 export type BadgeKind = keyof typeof BADGE_TONES;
@@ -41,7 +42,10 @@ export interface MinerHealth {
   hashrateThs: number | null;
   /** Of chip and regulator, in the last reading. */
   hottestC: number | null;
-  heatTone: Exclude<HealthTone, 'success'>;
+  /** The worse of the two sensors' tones. Each goes by its own limit. */
+  heatTone: HeatTone;
+  chipTone: HeatTone;
+  vrTone: HeatTone;
 }
 
 export const isOnline = (vitals: Vitals) => vitals.status === 'online' && !vitals.locked;
@@ -55,10 +59,9 @@ export function countedHashrateThs(vitals: Vitals) {
   return vitals.details?.idleCause || vitals.stalled ? 0 : (vitals.reading?.hashrateThs ?? null);
 }
 
-function heatToneOf({ chipTempC, vrTempC }: Reading, thresholdC: number) {
-  const marginC = Math.min(thresholdC - (chipTempC ?? 0), VR_LIMIT_C - (vrTempC ?? 0));
+function heatToneOf(marginC: number): HeatTone {
   if (marginC <= 0) return 'danger';
-  return marginC <= NEAR_LIMIT_C ? 'warning' : 'neutral';
+  return marginC <= NEAR_LIMIT_C ? 'caution' : 'text';
 }
 
 function rejectsMany({ sharesAccepted, sharesRejected }: Reading) {
@@ -86,8 +89,8 @@ function badgesOf(vitals: Vitals, isHot: boolean): BadgeKind[] {
 }
 
 function toneOf(vitals: Vitals, [first]: MinerHealth['badges']): HealthTone {
-  if (isOnline(vitals)) return first ? 'warning' : 'success';
-  return first?.tone ?? 'neutral';
+  if (isOnline(vitals)) return first ? 'caution' : 'good';
+  return first?.tone ?? 'muted';
 }
 
 export function minerHealth(
@@ -96,8 +99,10 @@ export function minerHealth(
   rules: readonly AlertRule[]
 ): MinerHealth {
   const { reading } = vitals;
-  const heatTone =
-    reading && isOnline(vitals) ? heatToneOf(reading, heatThresholdC(rules, miner.id)) : 'neutral';
+  const live = isOnline(vitals) ? reading : null;
+  const chipMarginC = heatThresholdC(rules, miner.id) - (live?.chipTempC ?? 0);
+  const vrMarginC = VR_LIMIT_C - (live?.vrTempC ?? 0);
+  const heatTone = heatToneOf(Math.min(chipMarginC, vrMarginC));
   const badges = badgesOf(vitals, heatTone === 'danger').map((kind) => ({
     kind,
     tone: BADGE_TONES[kind],
@@ -108,5 +113,7 @@ export function minerHealth(
     hashrateThs: countedHashrateThs(vitals),
     hottestC: reading && highest([reading.chipTempC, reading.vrTempC]),
     heatTone,
+    chipTone: heatToneOf(chipMarginC),
+    vrTone: heatToneOf(vrMarginC),
   };
 }

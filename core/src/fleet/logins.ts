@@ -12,3 +12,30 @@ export async function readLogin(secrets: SecretStore, minerId: string): Promise<
 /** `null` forgets the login. */
 export const writeLogin = (secrets: SecretStore, minerId: string, login: Login | null) =>
   login ? secrets.set(keyOf(minerId), JSON.stringify(login)) : secrets.remove(keyOf(minerId));
+
+/** The engine's view of the logins. A keychain is too slow to ask at every poll. */
+export function createKeyring(secrets: SecretStore) {
+  const known = new Map<string, Login>();
+  return {
+    /** A keychain that cannot be read now gives no login, and is asked again next time. */
+    async read(minerId: string) {
+      const login = known.get(minerId) ?? (await readLogin(secrets, minerId).catch(() => null));
+      if (login) known.set(minerId, login);
+      return login;
+    },
+    /** Tells whether it was stored. */
+    async write(minerId: string, login: Login | null) {
+      try {
+        await writeLogin(secrets, minerId, login);
+        return true;
+      } catch {
+        return false;
+      } finally {
+        known.delete(minerId);
+      }
+    },
+    reload: () => known.clear(),
+  };
+}
+
+export type Keyring = ReturnType<typeof createKeyring>;

@@ -1,7 +1,16 @@
-/** The fleet's tables. A column named after a shape holds that shape as JSON. */
+/** The fleet's tables. They are read whole at the start, so each row is one JSON document. */
+
+export interface DocumentTable {
+  id: string;
+  document: string;
+}
 
 export interface FleetTables {
-  miners: { id: string; miner: string };
-  vitals: { minerId: string; vitals: string; contact: string };
-  home: { id: 1; subnets: string };
+  miners: DocumentTable;
+  /** By miner id. */
+  vitals: DocumentTable;
+  /** By miner id. */
+  contacts: DocumentTable;
+  /** One row: the subnets that the host was on when a miner last answered. */
+  home: DocumentTable;
 }

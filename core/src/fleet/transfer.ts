@@ -40,10 +40,3 @@ export const mergeOutcomeSchema = z.object({
   rulesAdded: z.int(),
 });
 export type MergeOutcome = z.infer<typeof mergeOutcomeSchema>;
-
-/** What became of this side's miners, for whatever else is kept by miner id. */
-export interface AdoptOutcome {
-  /** From the old id to the hub's. */
-  renamed: Record<string, string>;
-  removed: string[];
-}
