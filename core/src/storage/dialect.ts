@@ -17,6 +17,13 @@ const returnsRows = ({ query }: CompiledQuery) =>
   query.kind === 'RawNode' ||
   ('returning' in query && query.returning !== undefined);
 
+/** SQLite can roll a schema change back, so a migration that is cut short leaves no half of it. */
+class AtomicMigrations extends SqliteAdapter {
+  override get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
 export function portDialect(port: SqlPort): Dialect {
   const connection: DatabaseConnection = {
     async executeQuery<Row>(compiled: CompiledQuery): Promise<QueryResult<Row>> {
@@ -39,7 +46,7 @@ export function portDialect(port: SqlPort): Dialect {
   const lock = new Mutex();
 
   return {
-    createAdapter: () => new SqliteAdapter(),
+    createAdapter: () => new AtomicMigrations(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),
     createDriver: () => ({

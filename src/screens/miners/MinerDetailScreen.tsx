@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
 import { RowGroup } from '@/components/Card';
 import { HashrateChart } from '@/components/charts/HashrateChart';
+import { TrialBanner } from '@/components/controls/TrialBanner';
 import { MinerGate } from '@/components/MinerGate';
 import { DeleteMiner, MinerLinks } from '@/components/miners/MinerActions';
 import { Boards, DeviceFacts, PoolInUse } from '@/components/miners/MinerFacts';
@@ -39,6 +40,7 @@ export function MinerDetailScreen({ navigation, route }: ScreenProps<'MinerDetai
           onRefresh={fleet.refresh}
         >
           <MinerStatus miner={miner} />
+          <TrialBanner minerId={minerId} />
           <MinerLinks minerId={minerId} />
           <Readings miner={miner} />
           {canDetectBlock(miner, vitals, difficulties) === false && (

@@ -8,12 +8,13 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { LookSections } from '@/components/settings/LookSections';
 import { RetentionRow } from '@/components/settings/RetentionRow';
-import { useAccount } from '@/store/account';
+import { selectTier, useAccount } from '@/store/account';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const isPremium = useAccount(({ tier }) => tier === 'premium');
+  const isPremium = useAccount(selectTier) === 'premium';
+  const email = useAccount((account) => account.email);
 
   return (
     <Screen tab title={t('common.tabs.Settings')}>
@@ -29,6 +30,7 @@ export function SettingsScreen() {
           <Row
             icon="person-outline"
             label={t('settings.plan.account')}
+            hint={email ?? t('settings.plan.signedOut')}
             onPress={() => navigate('Account')}
           />
         </RowGroup>

@@ -5,6 +5,7 @@ export const settings = {
     manage: 'Your plan',
     free: 'Free',
     account: 'Account',
+    signedOut: 'Not signed in',
   },
   theme: { title: 'Theme', dark: 'Dark', light: 'Light', amber: 'Amber', system: 'System' },
   layout: { title: 'Dashboard layout', cards: 'Cards', table: 'Table' },
