@@ -1,0 +1,112 @@
+/** A running hub: the engine, with a disk, an API and a line to the backend around it. */
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+
+import { createAdaptorServer } from '@hono/node-server';
+import { createEngine, type Engine } from '@pitlamp/core/fleet/engine';
+import type { Policy } from '@pitlamp/core/fleet/policy';
+import { listen } from '@pitlamp/core/http/listen';
+import type { Clock } from '@pitlamp/core/ports/clock';
+import type { NetworkMonitor } from '@pitlamp/core/ports/network';
+import type { Transport } from '@pitlamp/core/ports/transport';
+import { SECOND_MS } from '@pitlamp/core/time';
+import type { Logger } from 'pino';
+
+import { createHubApi } from './api/api';
+import type { HubContext } from './api/context';
+import { claimFolder, openHubDatabase } from './database';
+import { createPhones } from './phones';
+import { toDiscreetEvent } from './relay/discretion';
+import { openRelay } from './relay/relay';
+import { openSecretFile } from './secretFile';
+import { createSettings } from './settings';
+import { createWatchOnlyClient } from './watchOnly';
+
+/** In force until the first phone brings its own, before which there is nothing to watch. */
+const NO_POLICY: Policy = {
+  maxMiners: 0,
+  alertTypes: [],
+  retentionDays: 1,
+  retentionCapDays: null,
+  difficulties: {},
+};
+
+/** A hub is never away, whatever becomes of its own address. */
+const STAYS_HOME: NetworkMonitor = {
+  localAddresses: async () => ['127.0.0.1'],
+  onChange: () => () => undefined,
+};
+
+interface HubOptions {
+  dataDir: string;
+  host: string;
+  /** 0 takes any free port. */
+  port: number;
+  transport: Transport;
+  clock: Clock;
+  log: Logger;
+}
+
+type Databases = Awaited<ReturnType<typeof openHubDatabase>>;
+
+async function assemble(options: HubOptions, { db, engineDb }: Databases): Promise<HubContext> {
+  const { dataDir, transport, clock, log } = options;
+  const startedMs = clock.elapsedMs();
+  const settings = createSettings(db);
+  const secrets = await openSecretFile(join(dataDir, 'secrets.json'));
+  const relay = await openRelay({ db, secrets, clock, log });
+  const engine: Engine = await createEngine({
+    db: engineDb,
+    client: createWatchOnlyClient({ transport, clock }),
+    clock,
+    network: STAYS_HOME,
+    secrets,
+    newId: randomUUID,
+    policy: (await settings.read('policy')) ?? NO_POLICY,
+    async notify(events) {
+      await relay.send(events.map((event) => toDiscreetEvent(event, engine.state.getState())));
+      for (const { ruleType, message } of events) log.info({ alert: ruleType }, message);
+      return true;
+    },
+  });
+
+  return {
+    hubId: (await settings.read('hubId')) ?? (await settings.write('hubId', randomUUID())),
+    phones: createPhones(db, clock),
+    engine,
+    relay,
+    settings,
+    log,
+    status: async () => ({
+      uptimeS: Math.floor((clock.elapsedMs() - startedMs) / SECOND_MS),
+      storageFailed: engine.state.getState().storageFailed,
+      relay: await relay.status(),
+    }),
+  };
+}
+
+export async function startHub(options: HubOptions) {
+  const { dataDir, host } = options;
+  const closers: (() => unknown)[] = [await claimFolder(dataDir)];
+  async function stop() {
+    for (const close of closers.splice(0).reverse()) await close();
+  }
+
+  try {
+    const databases = await openHubDatabase(dataDir);
+    closers.push(() => databases.db.destroy());
+    const context = await assemble(options, databases);
+    const { engine, relay, phones, settings } = context;
+    const server = await listen(createAdaptorServer(createHubApi(context)), host, options.port);
+    closers.push(relay.stop, engine.stop, server.close);
+    await settings.write('listening', { host, port: server.port });
+    engine.start();
+    relay.start();
+    return { url: server.url, port: server.port, engine, issueCode: phones.issueCode, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
+
+export type Hub = Awaited<ReturnType<typeof startHub>>;
