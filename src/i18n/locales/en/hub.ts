@@ -1,1 +1,168 @@
-export const hub = {} as const;
+export const hub = {
+  title: 'Hub',
+  pitch: {
+    title: 'Watch day and night',
+    body: 'A hub is Pitlamp on a computer that stays on at home, such as a Raspberry Pi. It keeps your charts whole while the app is closed, and lets you look in from anywhere.',
+  },
+  watcher: {
+    watching: 'Your hub is watching',
+    contacting: 'Contacting your hub…',
+    unavailable: 'Hub unavailable. This phone is watching',
+    nobody: 'Hub unavailable',
+    locked: 'The hub needs Premium. This phone is watching',
+  },
+  trouble: {
+    unreachable: {
+      title: 'The hub does not answer',
+      body: 'Check that it is running, and that this phone is on its network or its VPN.',
+    },
+    'not-a-hub': {
+      title: 'That is not a Pitlamp hub',
+      body: 'Something else answers at this address. Compare it with the one that the hub prints.',
+    },
+    'hub-outdated': {
+      title: 'The hub’s version is older than this app',
+      body: 'Update Pitlamp on the hub, then restart it.',
+    },
+    'app-outdated': {
+      title: 'The hub’s version is newer than this app',
+      body: 'Update Pitlamp on this phone.',
+    },
+    'other-hub': {
+      title: 'A different hub answers at this address',
+      body: 'If you set the hub up anew, unpair and then pair again. Your miners go with you.',
+    },
+    unauthorized: {
+      title: 'The hub no longer knows this phone',
+      body: 'Unpair, and then pair again with a new code. Your miners stay on this phone.',
+    },
+    failed: {
+      title: 'The hub ran into a problem',
+      body: 'Its log says more. Check that its disk has room.',
+    },
+  },
+  pairing: {
+    section: 'Pair this phone',
+    howTo: 'When the hub starts, it prints its address, a pairing code and a QR code.',
+    url: 'Hub URL',
+    code: 'Pairing code',
+    submit: 'Pair',
+    handOver:
+      'Pairing gives the hub your miners, their logins and your alert rules. It only watches, and never changes a miner.',
+    recorded: 'Your account has a hub at {{url}}',
+    useRecorded: 'Use this address',
+    done: 'Paired with your hub',
+    urlProblem: {
+      empty: 'Enter the address that the hub prints.',
+      malformed: 'That is not a web address. It looks like http://192.168.1.20:7421.',
+      insecure:
+        'Plain http is safe only at home or in a VPN. Use the hub’s private IP address, its .local name, or https.',
+    },
+    codeProblem: {
+      malformed: 'A pairing code has {{digits}} digits.',
+      'wrong-code': 'That code is wrong. Check it against the one that the hub printed last.',
+      'no-code':
+        'That code has expired or is used up. For a new one, run “{{command}}” on the hub.',
+    },
+    notSaved: 'The pairing could not be saved on this phone. Try again with a new code.',
+  },
+  scanner: {
+    open: 'Scan the QR code',
+    close: 'Stop scanning',
+    aim: 'Point the camera at the code that the hub prints.',
+    foreign: 'That QR code is not from a Pitlamp hub.',
+    deniedTitle: 'Pitlamp may not use the camera',
+    deniedBody: 'Allow it in Settings, or type the address and the code below.',
+  },
+  state: {
+    section: 'Connection',
+    status: 'Status',
+    watching: 'Watching',
+    contacting: 'Contacting…',
+    unavailable: 'Unavailable',
+    locked: 'Locked',
+    address: 'Address',
+    lastAnswer: 'Last answer',
+    uptime: 'Running for',
+    standingIn:
+      'Until then, this phone watches by itself while it is at home, and miners and rules cannot be edited.',
+    lockedTitle: 'Reading from the hub needs Premium',
+    lockedBody: 'Nothing was deleted. This phone watches by itself until you renew.',
+    storageTitle: 'The hub cannot save its readings',
+    storageBody: 'Free some space on its disk. Live readings and alerts go on.',
+  },
+  phones: {
+    section: 'Paired phones',
+    footnote: 'To add a phone, run “{{command}}” on the hub.',
+    thisPhone: 'This phone',
+    lastSeen: 'Last seen {{age}}',
+    pairedOn: 'Paired on {{date}}',
+    loadFailed: 'The list of phones could not be loaded.',
+    remove: 'Remove {{name}}',
+    removeTitle: 'Remove {{name}}?',
+    removeBody:
+      'That phone loses its access to the hub at once. It needs a new code to pair again.',
+    removeConfirm: 'Remove',
+    removeFailed: 'The hub does not answer, so the phone still has access.',
+  },
+  unpair: {
+    action: 'Unpair this phone',
+    title: 'Unpair this phone?',
+    body: 'This phone keeps its miners, rules and own history, and watches by itself again. The hub keeps what it recorded. Remote alerts that were set up from this phone stop.',
+    confirm: 'Unpair',
+    done: 'Unpaired',
+    unheard: 'The hub did not answer, so it may still list this phone.',
+  },
+  remote: {
+    title: 'Remote alerts',
+    hint: 'Alerts that arrive while the app is closed',
+    on: 'On',
+    off: 'Off',
+    pitch:
+      'Hear of a block or a dead miner while the app is closed, and get an alarm if your home goes silent.',
+    noBackendTitle: 'Not available in this build',
+    noBackendBody: 'Remote alerts need a Pitlamp server, and this copy of the app has none.',
+    signInTitle: 'Sign in first',
+    signIn: 'Sign in',
+    pairTitle: 'Pair a hub first',
+    pair: 'Set up a hub',
+    loadFailedTitle: 'The server does not answer',
+    loadFailedBody: 'Your hub keeps watching, and holds its alerts until the server is back.',
+    home: {
+      section: 'Your home',
+      footnote:
+        'The hub checks in each minute. After 5 minutes of silence you get one alarm, and one message when it is back.',
+      reachable: 'Reachable',
+      unreachable: 'Unreachable',
+      waiting: 'Waiting for the hub',
+      lastHeard: 'Last heard',
+      never: 'not yet',
+      queued: 'Alerts waiting on the hub',
+    },
+    connect: {
+      title: 'This hub does not send you alerts yet',
+      free: 'Connect it to your account to turn them on.',
+      otherAccount: 'It sends them to another account, which will stop getting them.',
+      otherHub: 'Your account hears from another hub, which this one will replace.',
+      action: 'Connect this hub',
+      failed: 'That did not work. Both the hub and the server have to answer.',
+    },
+    channels: {
+      section: 'Send alerts by',
+      email: 'E-mail',
+      push: 'Push notification',
+      noGateway: 'This server sends no push notifications, so alerts come by e-mail.',
+      noToken: 'This phone cannot get push notifications, so alerts come by e-mail.',
+      none: 'Every channel is off, so nothing will reach you.',
+      saveFailed: 'The server does not answer, so nothing was changed.',
+    },
+    test: {
+      send: 'Send a test alert',
+      sent: 'The test alert is on its way.',
+      limited: 'That was too many tests. Try again later.',
+      failed: 'The test could not be sent. Try again.',
+    },
+    privacy:
+      'The server sees the kind of alert, the miner’s name and the figures in the message, and erases them once they are delivered. It never sees a miner’s address, a wallet or a login.',
+  },
+} as const;

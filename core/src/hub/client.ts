@@ -1,0 +1,76 @@
+/** The phone's whole side of the hub: its pairing, who is watching, and the fleet that results. */
+import { hubAccessApi } from '../contracts/hub';
+import type { Caller } from '../http/caller';
+import type { Clock } from '../ports/clock';
+import { done, fail, type Result } from '../result';
+import { createHubFleet, type HubFleetParts } from './hubFleet';
+import { openLine } from './line';
+import { HUB_TOKEN_KEY, type HubLink } from './link';
+import { pairWithHub, type PairingFailure, type PairingRequest } from './pairing';
+import { createSwitchingFleet } from './switchingFleet';
+import { createWatch } from './watch';
+
+interface Parts extends HubFleetParts {
+  clock: Clock;
+  mayReadHub: () => boolean;
+  savedLink: HubLink | null;
+  saveLink: (link: HubLink | null) => void;
+}
+
+export function createHubClient(parts: Parts) {
+  const { engine, secrets, clock } = parts;
+
+  function connect(link: HubLink) {
+    const call = openLine({ ...link, readToken: () => secrets.get(HUB_TOKEN_KEY), clock });
+    return { link, call, fleet: createHubFleet(link, call, parts) };
+  }
+
+  let paired = parts.savedLink && connect(parts.savedLink);
+  const pairedHub = () => paired?.fleet ?? null;
+  const watch = createWatch(pairedHub(), parts);
+
+  function keep(link: HubLink | null) {
+    paired = link && connect(link);
+    parts.saveLink(link);
+    return pairedHub();
+  }
+
+  const call: Caller = async (contract, request) =>
+    paired?.call(contract, request) ??
+    fail({ code: 'unauthorized', message: 'No hub is paired.', status: null });
+
+  return {
+    fleet: createSwitchingFleet({ engine, watch, pairedHub }),
+    watch: watch.state,
+    link: () => paired?.link ?? null,
+    consult: watch.consult,
+    call,
+
+    async pair(request: PairingRequest): Promise<Result<void, PairingFailure>> {
+      const result = await watch.changeHub(async (use) => {
+        const pairing = await pairWithHub(request, parts);
+        if (!pairing.ok) return pairing;
+        // What the hub saw before this phone joined is listed, but is no news.
+        await engine.adoptReplica(pairing.value.replica, () => false);
+        use(keep(pairing.value.link));
+        return done;
+      });
+      await watch.consult();
+      return result;
+    },
+
+    /** Always unpairs the phone, which keeps its copy of the fleet. Tells if the hub heard of it. */
+    unpair: () =>
+      watch.changeHub(async (use) => {
+        if (!paired) return false;
+        const revoked = await call(hubAccessApi.revokePhone, {
+          params: { id: paired.link.phoneId },
+        });
+        use(keep(null));
+        await secrets.remove(HUB_TOKEN_KEY);
+        return revoked.ok || revoked.error.status === 401;
+      }),
+  };
+}
+
+export type HubClient = ReturnType<typeof createHubClient>;
