@@ -19,6 +19,8 @@ interface ProbeOptions {
 
 type Probed = Promise<Result<NewMiner, ProbeFailure>>;
 
+const isIdentified = ({ report }: NewMiner) => report.identity.hardwareId !== null;
+
 /** A port that the user names may be the miner's web server or its raw socket. */
 async function locate(
   client: MinerClient,
@@ -48,8 +50,12 @@ export async function probeSighting(
 
   const first = await readWith(ownLogin);
   const factory = sighting.driver.login?.factory;
-  if (first.ok || first.error.reason !== 'login-needed' || ownLogin || !factory) return first;
+  // Some firmware gives its figures to anyone, but says which machine it is only after a login.
+  const wantsLogin = first.ok ? !isIdentified(first.value) : first.error.reason === 'login-needed';
+  if (!wantsLogin || ownLogin || !factory) return first;
+
   const second = await readWith(factory);
+  if (first.ok) return second.ok && isIdentified(second.value) ? second : first;
   // The user gave no login, so none of theirs was refused.
   return !second.ok && second.error.reason === 'login-refused' ? first : second;
 }

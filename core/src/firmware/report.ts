@@ -91,7 +91,7 @@ export const reportSchema = z.object({
 export type Report = z.infer<typeof reportSchema>;
 
 export const efficiencyOf = (powerW: number | null, hashrateThs: number | null) =>
-  powerW && hashrateThs ? powerW / hashrateThs : null;
+  powerW && hashrateThs && Number.isFinite(powerW / hashrateThs) ? powerW / hashrateThs : null;
 
 /** Completes what a driver read: whatever it leaves out is "not reported". */
 export function buildReport(
