@@ -31,6 +31,11 @@ function seedPreferences(state: object) {
   localStorage.setItem(key, JSON.stringify({ state, version: 1 }));
 }
 
+function hideIfAsked() {
+  if (location.search !== '?hidden') return;
+  Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+}
+
 export function driveApp(page: Page, world: World) {
   const { transport } = world.lan.atHome;
   const client = createMinerClient({ transport, clock: world.clock, drivers: DRIVERS });
@@ -67,6 +72,12 @@ export function driveApp(page: Page, world: World) {
         added.push(await addMiner(await world.miners.plug(model, options), name));
       }
       return added;
+    },
+    /** Starts the app anew with no foreground work, as the system does, and runs its task. */
+    async wakeInBackground() {
+      await page.addInitScript(hideIfAsked);
+      await page.goto(`${world.origin}/settings?hidden`);
+      await page.evaluate('pitlampBackgroundTask()');
     },
     /** One round of polls now, stored and alerted on. */
     poll: () => page.evaluate(async () => (await pitlamp()).fleet.refresh()),
