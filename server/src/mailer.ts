@@ -34,11 +34,13 @@ export function createMailer(url: string, from: string, log: Logger): Mailer {
   });
 
   return {
-    async send({ id, ...mail }) {
+    async send({ id, subject, ...mail }) {
       try {
         await transport.sendMail({
           ...mail,
           from,
+          // Mail programs decode whatever looks like `=?charset?…?=`. An invisible joiner stops that.
+          subject: subject.replaceAll('=?', '=\u2060?'),
           messageId: id && `<${id}@pitlamp>`,
           headers: { 'Auto-Submitted': 'auto-generated' },
         });

@@ -9,7 +9,12 @@ const url = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be a URL such as ${example}` });
 
 const settingsSchema = z.object({
-  DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://pitlamp:password@localhost:5432/pitlamp'),
+  DATABASE_URL: z
+    .string()
+    .regex(
+      /^postgres(ql)?:\/\//,
+      'must be a URL such as postgres://user:password@localhost/pitlamp'
+    ),
   SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com:465'),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must be an address such as Pitlamp <alerts@example.com>'),
   SERVER_SECRET: z.string().min(32, 'must be at least 32 random characters'),

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { ok } from '@pitlamp/core/result';
 import { startBackend } from '@pitlamp/server/backend';
 import { createLog } from '@pitlamp/server/log';
+import { sql } from 'kysely';
 
 import { startSurroundings } from '../../dev/backend/surroundings';
 import { createManualClock } from './clock';
@@ -36,7 +37,11 @@ export async function requestAt(url, method, path, { token, body, headers } = {}
   return { status, headers: response.headers, body: await response[isJson ? 'json' : 'text']() };
 }
 
-export async function startTestBackend({ env = {}, clock = createManualClock() } = {}) {
+export async function startTestBackend({
+  env = {},
+  clock = createManualClock(),
+  verifiers = [generousStore],
+} = {}) {
   const { environment, settings, mailbox, gateway, close } = await startSurroundings(env);
   const logLines: string[] = [];
   const log = createLog('debug', { write: (line) => void logLines.push(line) });
@@ -45,7 +50,7 @@ export async function startTestBackend({ env = {}, clock = createManualClock() }
   /** Starts a copy on the same database. */
   async function startCopy(port = 0) {
     const parts = { settings: { ...settings, PORT: port }, clock, log };
-    const copy = await startBackend({ ...parts, verifiers: [generousStore] });
+    const copy = await startBackend({ ...parts, verifiers });
     running.add(copy);
     return { ...copy, stop: async () => void (running.delete(copy) && (await copy.stop())) };
   }
@@ -76,6 +81,15 @@ export async function startTestBackend({ env = {}, clock = createManualClock() }
     runJob: (name) => main.runJob(name),
     request,
     startCopy,
+    /** Every row of every table, as text. */
+    async dump() {
+      const tables = await main.db.introspection.getTables();
+      const selects = tables.map(
+        ({ schema, name }) => sql`select t::text from ${sql.id(schema, name)} t`
+      );
+      const { rows } = await sql.join(selects, sql` union all `).execute(main.db.withoutPlugins());
+      return JSON.stringify(rows);
+    },
     signIn,
     async signInPremium(email) {
       const user = await signIn(email);

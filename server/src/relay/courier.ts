@@ -47,8 +47,10 @@ function settle({ db, clock }: Context, id: string, outcome: Outcome) {
 const sendNext = (outer: Context, channel: Channel) =>
   inTransaction(outer, async (context) => {
     const message = await takeNext(context, channel);
-    if (message) await settle(context, message.id, await CHANNELS[channel](context, message));
-    return message !== undefined;
+    if (!message) return 'nothing-due';
+    const outcome = await CHANNELS[channel](context, message);
+    await settle(context, message.id, outcome);
+    return outcome;
   });
 
 export function createCourier(context: Context) {
@@ -59,7 +61,10 @@ export function createCourier(context: Context) {
   async function runLane(channel: Channel) {
     while (!isStopping) {
       const wakesBefore = wakes;
-      if (!(await sendNext(context, channel)) && wakes === wakesBefore) return;
+      const outcome = await sendNext(context, channel);
+      if (outcome === 'mail-instead') wake();
+      // Something that was queued during the look could have been missed by it.
+      if (outcome === 'nothing-due' && wakes === wakesBefore) return;
     }
   }
 
