@@ -32,6 +32,7 @@ export const baselineSchema = z.object({
       takenAt: z.number(),
       uptimeS: figure,
       hashrateThs: figure,
+      bestDiff: figure,
       sharesAccepted: figure,
       firmwareVersion: z.string().nullable(),
     })

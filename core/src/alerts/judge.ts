@@ -18,9 +18,16 @@ export function judgeReading(before: Baseline, report: Report, scene: Scene): Ve
   const hashing = judgeHashing(before, seen);
   const { pools, change } = judgePools(before, seen);
 
-  const { uptimeS, hashrateThs, sharesAccepted } = report.measures;
+  const { uptimeS, hashrateThs, bestDiff, sharesAccepted } = report.measures;
   const { firmwareVersion } = report.identity;
-  const last = { takenAt: scene.now, uptimeS, hashrateThs, sharesAccepted, firmwareVersion };
+  const last = {
+    takenAt: scene.now,
+    uptimeS,
+    hashrateThs,
+    bestDiff,
+    sharesAccepted,
+    firmwareVersion,
+  };
   const verdict = openVerdict(
     {
       ...before,

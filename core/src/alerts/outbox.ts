@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 
 import type { Ledger } from '../fleet/ledger';
 import type { EngineParts } from '../fleet/parts';
-import { dossiersOf, type Dossier } from '../fleet/snapshot';
+import { dossiersOf, type Dossier, type Snapshot } from '../fleet/snapshot';
 import { SECOND_MS } from '../time';
 import { groupAlerts } from './grouping';
 import { NOT_HASHING_AFTER_MS } from './judges/hashing';
@@ -11,16 +11,24 @@ import { dueEvents, logNotified } from './log';
 import type { AlertEvent } from './model';
 
 /** The longest that an event waits for the same news from other miners. */
-const MAX_WAIT_MS = { began: 45 * SECOND_MS, over: 15 * SECOND_MS };
+const MAX_WAIT_MS = 45 * SECOND_MS;
 
-function isLikelyToFollow({ ruleType: type, facts }: AlertEvent, { baseline, contact }: Dossier) {
+/** One power cut or pool outage hits miners over several rounds, and so does its end. */
+function areOthersToFollow({ ruleType: type, facts, minerId }: AlertEvent, snapshot: Snapshot) {
   if (type !== 'offline' && type !== 'not-hashing') return false;
-  const { stage } = baseline.incidents[type];
-  if (facts.phase === 'over') return stage === 'notified';
-  if (stage !== 'none') return false;
-  return type === 'offline'
-    ? contact.witnessedMisses > 0
-    : (baseline.idleMs ?? 0) > NOT_HASHING_AFTER_MS - MAX_WAIT_MS.began;
+  const beganAt = snapshot.dossiers.get(minerId)?.baseline.notifiedAt[type] ?? 0;
+
+  const isToFollow = ({ baseline: { incidents, notifiedAt, idleMs }, contact }: Dossier) => {
+    const { stage } = incidents[type];
+    if (facts.phase === 'over') {
+      return stage === 'notified' && Math.abs((notifiedAt[type] ?? 0) - beganAt) <= MAX_WAIT_MS;
+    }
+    if (stage !== 'none') return false;
+    return type === 'offline'
+      ? contact.witnessedMisses > 0
+      : (idleMs ?? 0) > NOT_HASHING_AFTER_MS - MAX_WAIT_MS;
+  };
+  return dossiersOf(snapshot).some((other) => !other.vitals.locked && isToFollow(other));
 }
 
 type Parts = Pick<EngineParts, 'clock' | 'notify'> & { ledger: Ledger };
@@ -28,10 +36,9 @@ type Parts = Pick<EngineParts, 'clock' | 'notify'> & { ledger: Ledger };
 export function createOutbox({ ledger, clock, notify }: Parts) {
   const turn = new Mutex();
 
-  /** One power cut takes miners down over several rounds, and should still be one notification. */
   const waitsForOthers = (event: AlertEvent) =>
-    Math.abs(clock.now() - event.occurredAt) < MAX_WAIT_MS[event.facts.phase] &&
-    dossiersOf(ledger.current()).some((one) => !one.vitals.locked && isLikelyToFollow(event, one));
+    Math.abs(clock.now() - event.occurredAt) < MAX_WAIT_MS &&
+    areOthersToFollow(event, ledger.current());
 
   const send = (mayWait: boolean) =>
     turn.runExclusive(async () => {

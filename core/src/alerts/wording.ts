@@ -19,9 +19,13 @@ const shown = (value: number | undefined, show: (value: number) => string) =>
   value === undefined ? undefined : show(value);
 
 /** The function that it returns words one event, or one group from `groupAlerts`, as plain text. */
-export function createAlertWording(language: Language, temperatureUnit: TemperatureUnit = 'C') {
+export function createAlertWording(
+  language: Language,
+  temperatureUnit: TemperatureUnit = 'C',
+  locale: string = language
+) {
   const t = translator(language);
-  const format = createFormat(language, temperatureUnit);
+  const format = createFormat(locale, temperatureUnit);
 
   function listNames(events: readonly Worded[]) {
     const names = events

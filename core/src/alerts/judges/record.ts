@@ -8,7 +8,9 @@ export function judgeRecord({ last, record: old }: Baseline, { measures, details
   const best = allTime && !(session && beats(session, allTime)) ? allTime : session;
   if (!best || (old && best.difficulty <= old.difficulty)) return { record: old, facts: null };
 
-  const isNews = last && old && beats(best, old);
+  // An all-time best that was not reported before may be years old, unless this session set it.
+  const isDated = last && (last.bestDiff !== null || (session !== null && !beats(best, session)));
+  const isNews = isDated && old && beats(best, old);
   return {
     record: best,
     facts: isNews ? { difficulty: best.difficulty, previousDifficulty: old.difficulty } : null,
