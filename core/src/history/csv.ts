@@ -2,7 +2,7 @@
 import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
 
-import type { Metric, Series } from './model';
+import type { HistoryQuery, Metric, Series } from './model';
 
 const COLUMN_NAMES: Record<Metric, string> = {
   hashrateThs: 'hashrate (TH/s)',
@@ -30,3 +30,6 @@ export function toCsv(series: Series, metric: Metric, minerName: string) {
   const fields = ['Time', 'Miner', ...figures];
   return BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { escapeFormulae: NOT_READ_AS_TEXT });
 }
+
+export const csvFileName = ({ metric, range }: HistoryQuery, at: number) =>
+  `pitlamp-${metric}-${range}-${formatISO(at, { representation: 'date' })}.csv`;

@@ -4,7 +4,7 @@ import type { Database } from '../storage/database';
 import { LEVELS } from './levels';
 import type { HistoryQuery, Series } from './model';
 import { subjectOf } from './sample';
-import { readPending } from './store';
+import { readPending, readPendingOf } from './store';
 import { figuresOf, joinTallies, tallyOf, type Tally } from './tally';
 
 type Part = Tally & { at: number };
@@ -41,9 +41,11 @@ function storedRollUps(db: Database, query: HistoryQuery, from: number, now: num
 }
 
 async function pendingParts(db: Database, query: HistoryQuery, now: number): Promise<Part[]> {
-  const { miners, fleet } = await readPending(db);
+  const samples = query.minerId
+    ? await readPendingOf(db, query.minerId)
+    : (await readPending(db)).fleet;
   const subject = subjectOf(query);
-  return [...miners, ...fleet].flatMap((sample) => {
+  return samples.flatMap((sample) => {
     const value = sample[query.metric];
     if (sample.subject !== subject || sample.expiresAt <= now || value === null) return [];
     return { at: LEVELS[query.range].bucketOf(sample.takenAt), ...tallyOf(value) };

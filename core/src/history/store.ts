@@ -23,14 +23,22 @@ export async function insertSamples(trx: Database, samples: Sample[]) {
     .execute();
 }
 
+const selectSamples = (db: Database, rolledUp: 0 | 1) =>
+  db
+    .selectFrom('samples')
+    .select(SAMPLE_COLUMNS)
+    .where('rolledUp', '=', rolledUp)
+    .orderBy('takenAt');
+
+export const readPendingOf = (db: Database, minerId: string) =>
+  selectSamples(db, 0).where('subject', '=', minerId).execute();
+
 /** The miners' samples that are not rolled up yet, and the fleet's samples that follow from them. */
 export async function readPending(db: Database) {
-  const samples = db.selectFrom('samples').select(SAMPLE_COLUMNS).orderBy('takenAt');
-  const miners = await samples.where('rolledUp', '=', 0).execute();
+  const miners = await selectSamples(db, 0).execute();
   if (!miners[0]) return { miners, fleet: [] };
   const { takenAt } = miners[0];
-  const earlier = await samples
-    .where('rolledUp', '=', 1)
+  const earlier = await selectSamples(db, 1)
     .where('algorithm', 'is not', null)
     .where((row) => row.between('takenAt', slotOf(takenAt) - REACH_MS, takenAt))
     .execute();
