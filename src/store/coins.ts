@@ -1,6 +1,16 @@
-import type { Difficulties } from '@pitlamp/core/coins/model';
-import { create } from 'zustand';
+/** The last coin data and exchange rates that the backend gave. */
+import type { CoinInfo, Difficulties, FxRate } from '@pitlamp/core/coins/model';
 
-export const useCoins = create(() => ({}));
+import { createPersistedStore } from '@/store/persisted';
 
-export const selectDifficulties = (_: ReturnType<typeof useCoins.getState>): Difficulties => ({});
+interface CoinsState {
+  coins: CoinInfo[];
+  rates: FxRate[];
+}
+
+export const useCoins = createPersistedStore<CoinsState>('coins', { coins: [], rates: [] });
+
+export const selectDifficulties = ({ coins }: CoinsState): Difficulties =>
+  Object.fromEntries(
+    coins.flatMap(({ symbol, difficulty }) => (difficulty ? [[symbol, difficulty]] : []))
+  );

@@ -1,1 +1,18 @@
-export const coins = {} as const;
+export const coins = {
+  title: 'Coins',
+  price: 'Price',
+  difficulty: 'Difficulty',
+  blockValue: 'Block value',
+  blockValueNote: 'A block’s value is the miner’s share of its reward, without fees.',
+  updated: 'Updated {{age}}',
+  updatedApart: 'Price updated {{priceAge}}, difficulty {{age}}',
+  saved: 'The server does not answer. These are the last saved figures.',
+  unavailable: 'Unavailable',
+  checkConnection: 'The server does not answer. Check your connection.',
+  noneListed: 'The server has no coin data at the moment.',
+  currency: 'Currency',
+  findCurrency: 'Find by name or code',
+  noCurrency: 'No currency matches.',
+  noRate: 'There is no exchange rate for {{currency}}, so sums are in US dollars.',
+  rateUpdated: '{{currency}} rate updated {{age}}',
+} as const;
