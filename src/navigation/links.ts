@@ -36,6 +36,7 @@ export const LINKS: LinkingOptions<StackRoutes> = {
         screens: { Dashboard: 'dashboard', Odds: 'odds', Alerts: 'alerts', Settings: 'settings' },
       },
       ...PUSHED_PATHS,
+      AddMiner: { path: PUSHED_PATHS.AddMiner, screens: { Scan: '', Manual: 'manual' } },
     },
   },
 };

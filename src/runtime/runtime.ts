@@ -50,7 +50,7 @@ async function createRuntime(services: Services) {
     account,
     notifier,
     hub,
-    coins: createCoinFeed({ services, account }),
+    coins: createCoinFeed({ services }),
     controls: createControls({ services, db, client, fleet }),
     widget: createWidgetFeed({ services, fleet }),
   };

@@ -9,12 +9,14 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+export type AddMinerRoutes = { Scan: undefined; Manual: undefined };
+
 type OfMiner = { minerId: string };
 
 export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  AddMiner: undefined;
+  AddMiner: NavigatorScreenParams<AddMinerRoutes> | undefined;
   Arrange: undefined;
   ShareCard: undefined;
   MinerDetail: OfMiner;

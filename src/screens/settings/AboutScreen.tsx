@@ -1,20 +1,19 @@
 /** The version, and what happens to the user's data. */
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
+import { LegalLinks } from '@/components/account/LegalLinks';
 import { RowGroup, Section } from '@/components/Card';
 import { Logo } from '@/components/Logo';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useRuntime } from '@/hooks/useRuntime';
 
 const PROMISES = ['local', 'account', 'alerts', 'tracking'] as const;
 
 export function AboutScreen() {
   const { t } = useTranslation();
-  const { backendUrl } = useRuntime().services;
   return (
     <Screen title={t('settings.about.title')}>
       <View className="items-center gap-1 py-4">
@@ -38,18 +37,7 @@ export function AboutScreen() {
           ))}
         </RowGroup>
       </Section>
-      {backendUrl !== null && (
-        <RowGroup>
-          <Row
-            label={t('settings.about.policy')}
-            onPress={() => Linking.openURL(`${backendUrl}/privacy`)}
-          />
-          <Row
-            label={t('settings.about.terms')}
-            onPress={() => Linking.openURL(`${backendUrl}/terms`)}
-          />
-        </RowGroup>
-      )}
+      <LegalLinks />
     </Screen>
   );
 }

@@ -48,7 +48,5 @@ export const settings = {
       },
       tracking: { title: 'No tracking', body: 'There are no ads and no analytics.' },
     },
-    policy: 'Privacy policy',
-    terms: 'Terms of use',
   },
 } as const;
