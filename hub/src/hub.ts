@@ -7,7 +7,6 @@ import { createEngine, type Engine } from '@pitlamp/core/fleet/engine';
 import type { Policy } from '@pitlamp/core/fleet/policy';
 import { listen } from '@pitlamp/core/http/listen';
 import type { Clock } from '@pitlamp/core/ports/clock';
-import type { NetworkMonitor } from '@pitlamp/core/ports/network';
 import type { Transport } from '@pitlamp/core/ports/transport';
 import { SECOND_MS } from '@pitlamp/core/time';
 import type { Logger } from 'pino';
@@ -29,12 +28,6 @@ const NO_POLICY: Policy = {
   retentionDays: 1,
   retentionCapDays: null,
   difficulties: {},
-};
-
-/** A hub is never away, whatever becomes of its own address. */
-const STAYS_HOME: NetworkMonitor = {
-  localAddresses: async () => ['127.0.0.1'],
-  onChange: () => () => undefined,
 };
 
 interface HubOptions {
@@ -59,7 +52,7 @@ async function assemble(options: HubOptions, { db, engineDb }: Databases): Promi
     db: engineDb,
     client: createWatchOnlyClient({ transport, clock }),
     clock,
-    network: STAYS_HOME,
+    network: null,
     secrets,
     newId: randomUUID,
     policy: (await settings.read('policy')) ?? NO_POLICY,

@@ -19,13 +19,13 @@ export async function answerOf<T>(call: Promise<Result<T, CallFailure>>) {
 
 export function useRemoteAlerts() {
   const { account } = useRuntime();
-  const accountId = useAccount((state) => state.account?.id);
-  const relayedFor = useWatch(({ heard }) => heard?.status.relay?.accountId);
-  const queryKey = ['remote-alerts', accountId, relayedFor];
+  const email = useAccount((state) => state.email);
+  const relayedFor = useWatch(({ heard }) => heard?.status.relay?.email);
+  const queryKey = ['remote-alerts', email, relayedFor];
   const query = useQuery({
     queryKey,
     queryFn: () => answerOf(account.call(remoteAlertsApi.status, {})),
-    enabled: accountId !== undefined,
+    enabled: email !== null,
     subscribed: useIsFocused(),
     refetchInterval: 10 * SECOND_MS,
   });

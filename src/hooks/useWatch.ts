@@ -1,5 +1,5 @@
 /** Who is watching the miners. */
-import type { WatchState } from '@pitlamp/core/hub/watch';
+import type { WatchState } from '@pitlamp/core/hub/arbiter';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '@/hooks/useRuntime';

@@ -18,7 +18,7 @@ interface Parts {
   account: Account;
 }
 
-const accountId = () => useAccount.getState().account?.id;
+const signedInAs = () => useAccount.getState().email;
 const hasHubFeature = () => selectLimits(useAccount.getState()).features.includes('hub');
 
 /** Tells the backend how to word this user's alerts and where to push them, when that changes. */
@@ -28,8 +28,8 @@ function createIntroduction({ services, account }: Parts) {
     const { language, format } = useLocale.getState();
     const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
     const body = { language, temperatureUnit: format.temperatureUnit, timeZone };
-    const isWanted = !!accountId() && !!useHub.getState().link;
-    const news = JSON.stringify([isWanted, accountId(), body]);
+    const isWanted = !!signedInAs() && !!useHub.getState().link;
+    const news = JSON.stringify([isWanted, signedInAs(), body]);
     if (news === told && !again) return;
     told = news;
     if (!isWanted) return;
@@ -57,7 +57,7 @@ export function createHubLink(parts: Parts) {
     savedLink: useHub.getState().link,
     saveLink: (link) => useHub.setState({ link }),
     findPushed: async (eventIds) =>
-      accountId() && useHub.getState().isPushRegistered
+      signedInAs() && useHub.getState().isPushRegistered
         ? claimEvents(eventIds, { backend, clock })
         : [],
   });
@@ -66,8 +66,8 @@ export function createHubLink(parts: Parts) {
     clock,
     backend,
     session() {
-      const id = accountId();
-      return id && backendUrl ? { accountId: id, backendUrl } : null;
+      const { email, fromAccount } = useAccount.getState();
+      return email && backendUrl && fromAccount?.tier === 'premium' ? { email, backendUrl } : null;
     },
   });
   followPolicy(() => void (hub.link() && hub.consult()));

@@ -30,12 +30,12 @@ const hubStatusSchema = z.object({
   uptimeS: z.number(),
   storageFailed: z.boolean(),
   /** Whose remote alerts the hub sends, and how many wait; `null` without a credential. */
-  relay: z.object({ accountId: z.string(), queuedCount: z.int() }).nullable(),
+  relay: z.object({ email: z.string(), queuedCount: z.int() }).nullable(),
 });
 export type HubStatus = z.infer<typeof hubStatusSchema>;
 
 const relayGrantSchema = z.object({
-  accountId: z.string().max(64),
+  email: z.string().max(254),
   backendUrl: z.string().max(300).refine(isSafeForTokens, 'Not https, and not a private address'),
   credential: z.string().regex(/^[!-~]{1,200}$/),
 });

@@ -3,12 +3,12 @@ import { hubAccessApi } from '../contracts/hub';
 import type { Caller } from '../http/caller';
 import type { Clock } from '../ports/clock';
 import { done, fail, type Result } from '../result';
+import { createArbiter } from './arbiter';
 import { createHubFleet, type HubFleetParts } from './hubFleet';
 import { openLine } from './line';
 import { HUB_TOKEN_KEY, type HubLink } from './link';
 import { pairWithHub, type PairingFailure, type PairingRequest } from './pairing';
 import { createSwitchingFleet } from './switchingFleet';
-import { createWatch } from './watch';
 
 interface Parts extends HubFleetParts {
   clock: Clock;
@@ -27,7 +27,7 @@ export function createHubClient(parts: Parts) {
 
   let paired = parts.savedLink && connect(parts.savedLink);
   const pairedHub = () => paired?.fleet ?? null;
-  const watch = createWatch(pairedHub(), parts);
+  const arbiter = createArbiter(pairedHub(), parts);
 
   function keep(link: HubLink | null) {
     paired = link && connect(link);
@@ -40,14 +40,14 @@ export function createHubClient(parts: Parts) {
     fail({ code: 'unauthorized', message: 'No hub is paired.', status: null });
 
   return {
-    fleet: createSwitchingFleet({ engine, watch, pairedHub }),
-    watch: watch.state,
+    fleet: createSwitchingFleet({ engine, arbiter, pairedHub }),
+    watch: arbiter.state,
     link: () => paired?.link ?? null,
-    consult: watch.consult,
+    consult: arbiter.consult,
     call,
 
     async pair(request: PairingRequest): Promise<Result<void, PairingFailure>> {
-      const result = await watch.changeHub(async (use) => {
+      const result = await arbiter.changeHub(async (use) => {
         const pairing = await pairWithHub(request, parts);
         if (!pairing.ok) return pairing;
         // What the hub saw before this phone joined is listed, but is no news.
@@ -55,13 +55,13 @@ export function createHubClient(parts: Parts) {
         use(keep(pairing.value.link));
         return done;
       });
-      await watch.consult();
+      await arbiter.consult();
       return result;
     },
 
     /** Always unpairs the phone, which keeps its copy of the fleet. Tells if the hub heard of it. */
     unpair: () =>
-      watch.changeHub(async (use) => {
+      arbiter.changeHub(async (use) => {
         if (!paired) return false;
         const revoked = await call(hubAccessApi.revokePhone, {
           params: { id: paired.link.phoneId },

@@ -16,13 +16,13 @@ interface Parts {
   clock: Clock;
   /** Calls the backend as the signed-in user. */
   backend: Caller;
-  /** `null` while nobody is signed in. */
-  session: () => { accountId: string; backendUrl: string } | null;
+  /** `null` unless somebody is signed in whom the backend knows as premium. */
+  session: () => { email: string; backendUrl: string } | null;
 }
 
 export function createRemoteAlerts({ hub, clock, backend, session }: Parts) {
   const turn = new Mutex();
-  let lastTry = { accountId: '', elapsedMs: -Infinity };
+  let lastTry = { email: '', elapsedMs: -Infinity };
 
   /** `null` if the account has no hub, and `undefined` if the backend did not say. */
   async function recordedHubId() {
@@ -57,11 +57,11 @@ export function createRemoteAlerts({ hub, clock, backend, session }: Parts) {
     /** Cheap to call often. It displaces nothing, so two phones never undo each other's work. */
     connectIfFree: () =>
       turn.runExclusive(async () => {
-        const accountId = session()?.accountId;
+        const email = session()?.email;
         const elapsedMs = clock.elapsedMs();
-        const isDue = accountId !== lastTry.accountId || elapsedMs - lastTry.elapsedMs >= MINUTE_MS;
-        if (!accountId || !isDue || !lacksCredential()) return;
-        lastTry = { accountId, elapsedMs };
+        const isDue = email !== lastTry.email || elapsedMs - lastTry.elapsedMs >= MINUTE_MS;
+        if (!email || !isDue || !lacksCredential()) return;
+        lastTry = { email, elapsedMs };
         const recorded = await recordedHubId();
         if (recorded === null || recorded === hub.link()?.hubId) await handOver();
       }),
@@ -71,7 +71,7 @@ export function createRemoteAlerts({ hub, clock, backend, session }: Parts) {
       turn.runExclusive(async () => {
         const link = hub.link();
         const wasHeard = await hub.unpair();
-        if (!wasHeard && link && session() && (await recordedHubId()) === link.hubId) {
+        if (!wasHeard && link && (await recordedHubId()) === link.hubId) {
           await backend(remoteAlertsApi.unpair, {});
         }
         return wasHeard;

@@ -4,12 +4,12 @@ import type { Fleet, FleetResult } from '../fleet/fleet';
 import type { MergeOutcome, Roster } from '../fleet/transfer';
 import { fillGaps } from '../history/series';
 import { ok } from '../result';
+import type { Arbiter } from './arbiter';
 import type { HubFleet } from './hubFleet';
-import type { Watch } from './watch';
 
 interface Parts {
   engine: Engine;
-  watch: Watch;
+  arbiter: Arbiter;
   pairedHub: () => HubFleet | null;
 }
 
@@ -20,15 +20,15 @@ interface SwitchingFleet extends Fleet {
   ): FleetResult<MergeOutcome>;
 }
 
-export function createSwitchingFleet({ engine, watch, pairedHub }: Parts): SwitchingFleet {
-  const watchingHub = () => (watch.state.getState().watcher === 'hub' ? pairedHub() : null);
-  const answeringHub = () => (watch.state.getState().trouble ? null : pairedHub());
+export function createSwitchingFleet({ engine, arbiter, pairedHub }: Parts): SwitchingFleet {
+  const watchingHub = () => (arbiter.state.getState().watcher === 'hub' ? pairedHub() : null);
+  const answeringHub = () => (arbiter.state.getState().trouble ? null : pairedHub());
 
   /** A paired hub owns the miners and the rules, whether it answers or not. */
   async function edit<T>(change: (owner: HubFleet | Engine) => FleetResult<T>) {
     const hub = pairedHub();
     const result = await change(hub ?? engine);
-    if (hub && result.ok) await watch.catchUp();
+    if (hub && result.ok) await arbiter.catchUp();
     return result;
   }
 
@@ -36,15 +36,15 @@ export function createSwitchingFleet({ engine, watch, pairedHub }: Parts): Switc
   async function tellBoth(tell: (side: HubFleet | Engine) => FleetResult) {
     const result = await tell(engine);
     const hub = answeringHub();
-    if (hub && (await tell(hub)).ok && watchingHub()) await watch.catchUp();
+    if (hub && (await tell(hub)).ok && watchingHub()) await arbiter.catchUp();
     return result;
   }
 
   return {
     state: engine.state,
-    start: watch.start,
-    stop: watch.stop,
-    refresh: watch.refresh,
+    start: arbiter.start,
+    stop: arbiter.stop,
+    refresh: arbiter.refresh,
     addMiner: (miner) => edit((owner) => owner.addMiner(miner)),
     editMiner: (minerId, change) => edit((owner) => owner.editMiner(minerId, change)),
     removeMiner: (minerId) => edit((owner) => owner.removeMiner(minerId)),

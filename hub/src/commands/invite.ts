@@ -7,7 +7,7 @@ import { MINUTE_MS } from '@pitlamp/core/time';
 import { InvalidArgumentError, Option } from 'commander';
 import QRCode from 'qrcode';
 
-import { hostNetwork } from '../network';
+import { ownAddresses } from '../network';
 import { CODE_LIFE_MS } from '../phones';
 
 export const EVERY_INTERFACE = '0.0.0.0';
@@ -32,15 +32,13 @@ interface Invite {
   url?: string;
 }
 
-async function ownUrls({ host, port }: Invite['listening']) {
-  const hosts = [EVERY_INTERFACE, '::'].includes(host)
-    ? await hostNetwork.localAddresses()
-    : [host];
+function ownUrls({ host, port }: Invite['listening']) {
+  const hosts = [EVERY_INTERFACE, '::'].includes(host) ? ownAddresses() : [host];
   return hosts.map((one) => `http://${one.includes(':') ? `[${one}]` : one}:${port}`);
 }
 
 export async function printInvitation({ listening, code, url: given }: Invite) {
-  const urls = given ? [given] : await ownUrls(listening);
+  const urls = given ? [given] : ownUrls(listening);
   const [url = `http://127.0.0.1:${listening.port}`, ...others] = urls;
   const lines = [
     'In Pitlamp, open Settings → Hub, and scan this or type the address and the code.',

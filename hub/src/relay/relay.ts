@@ -87,7 +87,7 @@ export async function openRelay({ db, secrets, clock, log }: Parts) {
       sender.run();
     },
     async link(grant: Grant) {
-      if (grant.accountId !== grants.current()?.accountId) await outbox.clear();
+      if (grant.email !== grants.current()?.email) await outbox.clear();
       await grants.replace(grant);
       runBoth();
     },
@@ -100,7 +100,7 @@ export async function openRelay({ db, secrets, clock, log }: Parts) {
     },
     async status(): Promise<HubStatus['relay']> {
       const grant = grants.current();
-      return grant && { accountId: grant.accountId, queuedCount: await outbox.count() };
+      return grant && { email: grant.email, queuedCount: await outbox.count() };
     },
   };
 }

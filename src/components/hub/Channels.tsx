@@ -52,7 +52,7 @@ function TestButton({ disabled }: { disabled: boolean }) {
 export function Channels({ status, onSaved }: Props) {
   const { t } = useTranslation();
   const { account } = useRuntime();
-  const email = useAccount((state) => state.account?.email);
+  const email = useAccount((state) => state.email ?? undefined);
   const saving = useMutation({
     mutationFn: (body: Partial<Delivery>) =>
       answerOf(account.call(remoteAlertsApi.setDelivery, { body })),

@@ -47,11 +47,11 @@ function Connect({ obstacle }: { obstacle: 'free' | 'otherAccount' | 'otherHub' 
 export function HomeStatus({ record }: { record: PairingRecord | null }) {
   const { t } = useTranslation();
   const [age, format] = [useAge(), useFormat()];
-  const accountId = useAccount(({ account }) => account?.id);
+  const email = useAccount((account) => account.email);
   const hubId = useHub(({ link }) => link?.hubId);
   const relay = useWatch(({ heard }) => heard?.status.relay);
 
-  if (relay && relay.accountId !== accountId) return <Connect obstacle="otherAccount" />;
+  if (relay && relay.email !== email) return <Connect obstacle="otherAccount" />;
   if (record && hubId && record.hubId !== hubId) return <Connect obstacle="otherHub" />;
   if (!record || relay === null) return <Connect obstacle="free" />;
 

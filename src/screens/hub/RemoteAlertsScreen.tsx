@@ -66,7 +66,7 @@ function Content() {
   const { t } = useTranslation();
   const hasBackend = useRuntime().services.backendUrl !== null;
   const isLocked = useHubStanding().standing === 'locked';
-  const isSignedIn = useAccount(({ account }) => account !== null);
+  const isSignedIn = useAccount(({ email }) => email !== null);
 
   if (!hasBackend) {
     return (

@@ -27,7 +27,7 @@ interface Parts {
   mayReadHub: () => boolean;
 }
 
-export function createWatch(first: HubFleet | null, { engine, clock, mayReadHub }: Parts) {
+export function createArbiter(first: HubFleet | null, { engine, clock, mayReadHub }: Parts) {
   let hub = first;
   const untried = (): WatchState => ({
     watcher: hub && mayReadHub() ? 'hub' : 'phone',
@@ -105,4 +105,4 @@ export function createWatch(first: HubFleet | null, { engine, clock, mayReadHub 
   };
 }
 
-export type Watch = ReturnType<typeof createWatch>;
+export type Arbiter = ReturnType<typeof createArbiter>;

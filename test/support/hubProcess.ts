@@ -1,0 +1,36 @@
+/** The hub's command line, as a process of its own that listens on loopback. */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+const ROOT = join(import.meta.dirname, '../..');
+
+export function runHub(...args: string[]) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'hub/src/main.ts', ...args], {
+    cwd: ROOT,
+  });
+  const exit = once(child, 'close').then(([code]) => code as number | null);
+  let output = '';
+  const invitation = new Promise<{ url: string; code: string } | null>((resolve) => {
+    const hear = (chunk: Buffer) => {
+      output += String(chunk);
+      const [, url, code] = /Address +(\S+)\nPairing code +(\d{4} \d{4})/.exec(output) ?? [];
+      if (url && code) resolve({ url, code: code.replace(' ', '') });
+    };
+    child.stdout.on('data', hear);
+    child.stderr.on('data', hear);
+    void exit.then(() => resolve(null));
+  });
+
+  return {
+    pid: child.pid,
+    exit,
+    output: () => output,
+    /** The address and code that it printed. */
+    invitation: async () => (await invitation) ?? Promise.reject(new Error(output)),
+    kill: (signal: NodeJS.Signals) => (child.kill(signal), exit),
+  };
+}
+
+export const serveHub = (dataDir: string, port = '0') =>
+  runHub('serve', '--data', dataDir, '--host', '127.0.0.1', '--port', port);
