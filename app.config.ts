@@ -78,7 +78,7 @@ const plugins: ExpoConfig['plugins'] = [
     },
   ],
   ['expo-localization', { supportedLocales: ['en', 'de', 'es', 'fr', 'pt'] }],
-  ['expo-notifications', { icon: './assets/notification-icon.png' }],
+  ['expo-notifications', { icon: './assets/notification-icon.png', defaultChannel: 'alerts' }],
   ['expo-secure-store', { faceIDPermission: false }],
   [
     'expo-splash-screen',

@@ -44,7 +44,7 @@ async function startParts(context: WorldContext, started: Part[]) {
     backend: add(await startBackend(context, coins)),
     hub: add(await startDevHub(context)),
     history: add(await startHistory(context)),
-    notifications: add(await startNotifications(context)),
+    notifications: add(startNotifications(context)),
     widget: add(startWidget(context)),
     secrets: add(startSecrets(context)),
   };

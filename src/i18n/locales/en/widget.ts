@@ -1,7 +1,8 @@
 export const widget = {
   title: 'Widget',
   preview: 'Preview',
-  howToAdd: 'To add it, touch and hold your home screen, then choose Pitlamp among the widgets.',
+  howToAdd:
+    'To add it, touch and hold your home screen, then choose Pitlamp among the widgets. Your phone decides how often it updates.',
   miners: 'Miners',
   chosen: '{{chosen}} of {{max}}',
   full: 'The widget is full. Turn one miner off to choose another.',
@@ -15,9 +16,9 @@ export const widget = {
     efficiency: 'Efficiency',
   },
   temperaturesHint: 'Chip, then voltage regulator',
-  timingTitle: 'Your phone decides how often it updates',
+  timingTitle: 'While Pitlamp is closed',
   timingBody:
-    'While Pitlamp is closed, miners are read at most every 15 minutes, and often only a few times a day. Alerts wait for those readings too. Away from your miners’ network, the widget keeps its last values and their time.',
+    'The system decides when miners are read: at most every 15 minutes, and often only a few times a day. Alerts wait for those readings too. Away from your miners’ network, the widget keeps its last values and their time.',
   face: {
     emptyTitle: 'No miners yet',
     emptyHint: 'Open Pitlamp to add one.',
