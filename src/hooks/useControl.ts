@@ -1,7 +1,8 @@
 /** What the control screens read from a miner, and how they send it a change. */
-import { awaitsRestart, listChanges } from '@pitlamp/core/control/changeLog';
+import { listChanges } from '@pitlamp/core/control/changeLog';
 import type { Change } from '@pitlamp/core/control/control';
 import type { Obstacle } from '@pitlamp/core/control/model';
+import { awaitsRestart } from '@pitlamp/core/control/pending';
 import type { Credentials } from '@pitlamp/core/control/visits';
 import type { Result } from '@pitlamp/core/result';
 import { useQuery, useQueryClient } from '@tanstack/react-query';

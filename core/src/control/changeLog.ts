@@ -1,7 +1,6 @@
 /** Every change that was sent to a miner, with how it ended. */
 import type { Settings } from '../firmware/control';
 import type { Database } from '../storage/database';
-import { SECOND_MS } from '../time';
 import { keysOf, outcomeSchema, summarySchema, type Outcome, type Summary } from './model';
 
 const KEPT_PER_MINER = 200;
@@ -67,18 +66,4 @@ export function undoOf({ summary, outcome }: LoggedChange): Settings | null {
     outcome.status === 'refused' || (outcome.status === 'not-applied' && !outcome.found);
   if (summary.kind !== 'settings' || didNothing) return null;
   return keysOf(summary.before).length ? summary.before : null;
-}
-
-/** Whether a change is waiting for a restart that has not come yet. */
-export function awaitsRestart(
-  changes: LoggedChange[],
-  { takenAt, uptimeS }: { takenAt: number; uptimeS: number | null }
-) {
-  const latest = changes.find(
-    ({ summary, outcome }) =>
-      outcome.status === 'needs-restart' ||
-      (summary.kind === 'restart' && outcome.status === 'applied')
-  );
-  const bootedAt = uptimeS === null ? 0 : takenAt - uptimeS * SECOND_MS;
-  return latest?.outcome.status === 'needs-restart' && latest.at > bootedAt;
 }

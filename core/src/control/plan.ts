@@ -31,7 +31,7 @@ export interface Preview {
 
 export interface Plan extends Preview {
   send(link: MinerLink): Promise<WriteEffect>;
-  /** Absent where there is nothing to read back. */
+  /** Absent where there is nothing to read back, so that the miner's reply has to be believed. */
   readBack?: {
     /** How long the miner may go on showing the old state. */
     patienceMs: number;

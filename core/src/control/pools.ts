@@ -59,15 +59,20 @@ export function planPools(
         password === null || password === (writes[index]?.password ?? password)
     );
 
+  // Where only a hidden password changes, the list reads the same whether the write landed or not.
+  const isInvisible = holds(sheet.pools);
+
   return ok({
     summary: { kind: 'pools', before: sheet.pools.map(lineOf), after },
     cautions: [],
     send: (link) => writer.write(link, writes),
-    readBack: {
-      patienceMs: 6 * SECOND_MS,
-      silenceMs: MINUTE_MS,
-      check: ({ pools }) => ({ is: holds(pools?.pools ?? []) ? 'matching' : 'different' }),
-    },
+    readBack: isInvisible
+      ? undefined
+      : {
+          patienceMs: 6 * SECOND_MS,
+          silenceMs: MINUTE_MS,
+          check: ({ pools }) => ({ is: holds(pools?.pools ?? []) ? 'matching' : 'different' }),
+        },
   });
 }
 

@@ -38,8 +38,8 @@ export const isTunable = (capabilities: Capability[]) =>
   capabilities.some((capability) => TUNING_CAPABILITIES.includes(capability));
 
 const MODE_NAMES: Record<Grade, string[]> = {
-  eco: ['eco', 'low', 'low-power', 'low power'],
-  stock: ['standard', 'normal', 'mid', 'medium', 'default'],
+  eco: ['eco', 'low'],
+  stock: ['standard', 'medium', 'default'],
   performance: ['super', 'high'],
 };
 const DIRECTIONS: Record<Grade, number> = { eco: -1, stock: 0, performance: 1 };
@@ -49,12 +49,12 @@ const STEPS: Partial<Record<NumberKey, number>> = { frequencyMhz: 2 };
 function numberFor(grade: Grade, key: NumberKey, sheet: SettingsSheet) {
   const [offer, range] = [sheet.offers[key], rangeOf(key, sheet)];
   if (!offer?.stock || !range || !isWithin(offer.stock, range)) return undefined;
-  const { stock, eco, options, makerRange = range } = offer;
+  const { stock, eco, options } = offer;
   if (grade === 'eco' && eco && isWithin(eco, range)) return eco;
 
   const direction = DIRECTIONS[grade];
   const halfwayTo = (end: number) => Math.round((stock + end) / 10) * 5;
-  const rungs = (options?.length ? options : [makerRange.min, makerRange.max].map(halfwayTo))
+  const rungs = (options?.length ? options : [range.min, range.max].map(halfwayTo))
     .filter((option) => isWithin(option, range) && (option - stock) * direction > 0)
     .sort((one, other) => (one - other) * direction);
   return rungs.slice(0, STEPS[key] ?? 1).at(-1) ?? stock;

@@ -37,9 +37,11 @@ export async function readBack(
   clock: Clock
 ): Promise<Outcome> {
   if (effect === 'hidden-until-restart') return { status: 'needs-restart' };
-  if (!plan.readBack) return { status: effect ? 'applied' : 'unknown' };
+  if (!plan.readBack && !effect) return { status: 'unknown' };
 
-  const finding = await watchFor(plan.readBack, look, clock);
+  const finding: Finding | null = plan.readBack
+    ? await watchFor(plan.readBack, look, clock)
+    : { is: 'matching' };
   // With no reply, the old state proves nothing: the write may be queued, or wait for a restart.
   if (finding?.is === 'different' && effect) return { status: 'not-applied', found: finding.found };
   if (finding && effect === 'after-restart') return { status: 'needs-restart' };

@@ -8,8 +8,10 @@ import { readLogin } from '../fleet/logins';
 import type { Miner } from '../fleet/model';
 import { fail, ok, type Result } from '../result';
 import { SECOND_MS } from '../time';
+import { listChanges } from './changeLog';
 import type { Obstacle } from './model';
 import type { ControlParts } from './parts';
+import { withHiddenChanges } from './pending';
 import type { Sight, Topic } from './plan';
 import { isContinuous, isIntendedMachine, type Sighting } from './sameMachine';
 
@@ -26,12 +28,17 @@ export interface Credentials {
 
 type Act<T> = (sight: Sight, link: MinerLink) => Promise<Result<T, Obstacle>>;
 
-async function see(driver: Driver, link: MinerLink, topic: Topic | null): Promise<Sight> {
+async function see(
+  driver: Driver,
+  link: MinerLink,
+  topic: Topic | null,
+  toWrite: boolean
+): Promise<Sight> {
   const { control = {} } = driver;
   const settings = topic === 'settings' ? await control.settings?.read(link) : undefined;
   const pools = topic === 'pools' ? await control.pools?.read(link) : undefined;
-  // The identity is read last, to be as close as it can be to a write, and from no memory.
-  const report = await driver.read({ ...link, memory: new Map() });
+  // The identity is read last, to be as close as it can be to a write, and then from no memory.
+  const report = await driver.read(toWrite ? { ...link, memory: new Map() } : link);
   return {
     control,
     report,
@@ -46,9 +53,16 @@ function mismatchReason(miner: Miner, { identity }: Report, driver: Driver, link
   return link.login ? 'login-refused' : 'login-needed';
 }
 
-export function createVisits({ client, clock, secrets, fleet }: ControlParts) {
+export function createVisits({ db, client, clock, secrets, fleet }: ControlParts) {
   const limit = pLimit(VISITS_AT_ONCE);
   const lastSeen = new Map<string, Sighting & { miner: Miner; login: Login | null }>();
+
+  async function withStoredSettings(minerId: string, sight: Sight): Promise<Sight> {
+    const changes = await listChanges(db, minerId).catch(() => []);
+    const uptime = { takenAt: clock.now(), uptimeS: sight.report.measures.uptimeS };
+    const current = withHiddenChanges(sight.settings.current, changes, uptime);
+    return { ...sight, settings: { ...sight.settings, current } };
+  }
 
   async function visit<T>(
     minerId: string,
@@ -68,7 +82,7 @@ export function createVisits({ client, clock, secrets, fleet }: ControlParts) {
       miner,
       async (driver, link) => {
         const stopTimer = clock.after(LOOK_DEADLINE_MS, () => slowLook.abort());
-        const sight = await see(driver, link, topic).finally(stopTimer);
+        const sight = await see(driver, link, topic, toWrite).finally(stopTimer);
         const sighting = { report: sight.report, at: clock.now(), miner, login };
         const mayBeTwin =
           toWrite && !miner.hardwareId && earlier && !isContinuous(earlier, sighting);
@@ -76,7 +90,7 @@ export function createVisits({ client, clock, secrets, fleet }: ControlParts) {
           throw new MinerError(mismatchReason(miner, sight.report, driver, link));
         }
         lastSeen.set(minerId, sighting);
-        return act(sight, link);
+        return act(topic === 'settings' ? await withStoredSettings(minerId, sight) : sight, link);
       },
       {
         ...credentials,

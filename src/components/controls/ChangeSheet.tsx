@@ -86,7 +86,7 @@ function Steps(props: Props) {
         {wantsCode ? (
           <CodeForm onSubmit={(oneTimeCode) => send({ oneTimeCode })} />
         ) : (
-          <LoginForm onSubmit={(login) => send({ login })} />
+          <LoginForm miner={miner} onSubmit={(login) => send({ login })} />
         )}
       </>
     );

@@ -2,28 +2,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { failureOf, type Obstacle } from '@pitlamp/core/control/model';
 import { loginSchema, type Login } from '@pitlamp/core/firmware/driver';
+import type { Miner } from '@pitlamp/core/fleet/model';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
+import { useRuntime } from '@/hooks/useRuntime';
 
 export function wantsLogin(obstacle: Obstacle | null) {
   const reason = failureOf(obstacle)?.reason;
   return reason === 'login-needed' || reason === 'login-refused';
 }
 
-export function LoginForm({
-  busy,
-  onSubmit,
-}: {
+interface Props {
+  miner: Miner;
   busy?: boolean;
   onSubmit: (login: Login) => unknown;
-}) {
+}
+
+/** Starts out with the factory login, which many owners never change. */
+export function LoginForm({ miner, busy, onSubmit }: Props) {
   const { t } = useTranslation();
+  const driver = useRuntime().client.drivers.find(({ id }) => id === miner.driverId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(loginSchema, { error: () => t('controls.login.tooLong') }),
-    defaultValues: { user: '', password: '' },
+    defaultValues: driver?.login?.factory ?? { user: '', password: '' },
   });
   const submit = handleSubmit(({ user, password }) => onSubmit({ user: user.trim(), password }));
   return (

@@ -17,12 +17,12 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { obstacleText } from '@/i18n/controlText';
 
 interface ObstructedProps {
-  minerId: string;
+  miner: Miner;
   obstacle: Obstacle;
   reload: () => Promise<unknown>;
 }
 
-function Obstructed({ minerId, obstacle, reload }: ObstructedProps) {
+function Obstructed({ miner, obstacle, reload }: ObstructedProps) {
   const { t } = useTranslation();
   const { controls } = useRuntime();
   const {
@@ -30,7 +30,7 @@ function Obstructed({ minerId, obstacle, reload }: ObstructedProps) {
     data: tried,
     isPending,
   } = useMutation({
-    mutationFn: (login: Login) => controls.logIn(minerId, login),
+    mutationFn: (login: Login) => controls.logIn(miner.id, login),
     onSuccess: ({ ok }) => (ok ? reload() : undefined),
     gcTime: 0,
   });
@@ -52,7 +52,7 @@ function Obstructed({ minerId, obstacle, reload }: ObstructedProps) {
         icon="key-outline"
         title={obstacleText(tried?.ok === false ? tried.error : obstacle)}
       />
-      <LoginForm busy={isPending} onSubmit={logIn} />
+      <LoginForm miner={miner} busy={isPending} onSubmit={logIn} />
     </>
   );
 }
@@ -102,7 +102,7 @@ export function ReadGate<View>({ title, miner, read, notice, content: Content }:
       );
     }
     if (!read.obstacle || read.isReading) return <Skeleton className="h-64" />;
-    return <Obstructed minerId={miner.id} obstacle={read.obstacle} reload={read.reload} />;
+    return <Obstructed miner={miner} obstacle={read.obstacle} reload={read.reload} />;
   }
 
   return (

@@ -43,6 +43,8 @@ export function planTrial(
   } as const;
   return ok({
     ...planned.value,
+    // Sent with no session, to prove that the way back needs none: any lost reply ends a session.
+    send: (link) => planned.value.send({ ...link, memory: new Map() }),
     trial: { minerId, label, tried, wayBack, worksHarder, before, ...progress },
   });
 }

@@ -66,7 +66,8 @@ export const controls = {
       identify: 'Identify {{name}}',
     },
     restart: 'Mining stops until the miner is back. This raises no offline alert.',
-    identify: 'The miner signals with its light or screen. Mining goes on.',
+    identify:
+      'The miner signals with its light or screen. If it keeps on, do this again to stop it.',
     poolsBefore: 'Old pools',
     poolsAfter: 'New pools',
     noPools: 'None',
