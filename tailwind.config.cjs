@@ -1,6 +1,11 @@
-const { platformSelect } = require('nativewind/theme');
-
 const { PALETTES, TINT_OPACITY } = require('./src/constants/themes');
+
+/** NativeWind compiles the styles once for each platform. A phone takes one font name, no list. */
+const MONOSPACE = {
+  ios: 'Menlo',
+  android: 'monospace',
+  web: "ui-monospace, Menlo, Consolas, 'DejaVu Sans Mono', monospace",
+};
 
 module.exports = {
   content: [`${__dirname}/{App.tsx,src/**/*.tsx}`, `${__dirname}/{native,dev/app}/**/*.tsx`],
@@ -15,13 +20,7 @@ module.exports = {
     },
     extend: {
       opacity: { tint: String(TINT_OPACITY) },
-      fontFamily: {
-        mono: platformSelect({
-          ios: 'Menlo',
-          android: 'monospace',
-          default: "ui-monospace, Menlo, Consolas, 'DejaVu Sans Mono', monospace",
-        }),
-      },
+      fontFamily: { mono: MONOSPACE[process.env.NATIVEWIND_OS ?? 'web'] },
     },
   },
 };

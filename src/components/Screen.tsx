@@ -43,7 +43,7 @@ function Header({ title, subtitle, actions, tab, wide }: HeaderProps) {
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" tone="muted" numberOfLines={2}>
+            <Text variant="caption" tone="muted" numberOfLines={1}>
               {subtitle}
             </Text>
           )}

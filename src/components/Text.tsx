@@ -10,9 +10,9 @@ const VARIANTS = {
   small: 'text-xs',
   /** Above a section or a figure. */
   label: 'text-xs font-medium uppercase tracking-wider',
-  headline: 'font-mono text-4xl font-bold',
-  figure: 'font-mono text-lg font-bold',
-  mono: 'font-mono text-sm',
+  headline: 'font-mono text-4xl font-bold tracking-tighter',
+  figure: 'font-mono text-lg font-bold tracking-tighter',
+  mono: 'font-mono text-sm tracking-tight',
 };
 
 const TONES = {

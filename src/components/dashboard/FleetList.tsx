@@ -85,7 +85,9 @@ export function FleetList() {
         <>
           <View className="gap-3 p-1.5">
             <Overview />
-            <ListTools search={search} onSearch={setSearch} />
+            {(total > 1 || miners.length < total) && (
+              <ListTools search={search} onSearch={setSearch} />
+            )}
             {miners.length < total && (
               <Text variant="caption" tone="muted" aria-live="polite">
                 {t('dashboard.list.showing', { shown: miners.length, total })}

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
 import { Figure } from '@/components/Tile';
 import { useFleet } from '@/hooks/useFleet';
 import { useFormat } from '@/hooks/useFormat';
-import { ifReported } from '@/utils/ifReported';
+import { factLine, ifReported } from '@/utils/ifReported';
 
 export function TotalsCard() {
   const { t } = useTranslation();
@@ -53,15 +54,23 @@ export function TotalsCard() {
           tone={onlineCount < totals.minerCount ? 'caution' : 'text'}
         />
       </View>
-      {others.map((other) => (
-        <Figure
-          key={other.algorithm}
-          className="border-t border-rule pt-3"
-          label={t('dashboard.totals.hashrateOf', { algorithm: nameOf(other) })}
-          value={ifReported(other.hashrateThs, format.hashrate)}
-          footnote={efficiencyOf(other)}
-        />
-      ))}
+      {others.map((other) => {
+        const label = t('dashboard.totals.hashrateOf', { algorithm: nameOf(other) });
+        const hashrate = ifReported(other.hashrateThs, format.hashrate) ?? t('common.notReported');
+        return (
+          <View
+            key={label}
+            role="group"
+            aria-label={label}
+            className="flex-row flex-wrap items-center justify-between gap-x-3 border-t border-rule pt-3"
+          >
+            <Text variant="small" tone="muted">
+              {label}
+            </Text>
+            <Text variant="mono">{factLine(hashrate, efficiencyOf(other))}</Text>
+          </View>
+        );
+      })}
     </Card>
   );
 }

@@ -46,7 +46,10 @@ export function ArrangeScreen() {
   );
 
   return (
-    <Screen title={t('dashboard.arrange.title')} subtitle={t('dashboard.arrange.hint')}>
+    <Screen title={t('dashboard.arrange.title')}>
+      <Text variant="caption" tone="muted">
+        {t('dashboard.arrange.hint')}
+      </Text>
       {miners.length > maxMiners && (
         <Banner
           icon="lock-closed-outline"
