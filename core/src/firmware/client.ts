@@ -49,6 +49,18 @@ interface Parts {
   drivers: readonly Driver[];
 }
 
+const cancellersBySignal = new WeakMap<AbortSignal, Set<() => void>>();
+
+/** A sweep puts hundreds of calls under one signal, and Node warns past ten listeners on one. */
+function cancellersOf(signal: AbortSignal) {
+  const known = cancellersBySignal.get(signal);
+  if (known) return known;
+  const cancellers = new Set<() => void>();
+  cancellersBySignal.set(signal, cancellers);
+  signal.addEventListener('abort', () => cancellers.forEach((cancel) => cancel()));
+  return cancellers;
+}
+
 export function createMinerClient({ transport, clock, drivers }: Parts): MinerClient {
   const sessions = new Map<string, { lock: Mutex; memory: MinerLink['memory']; login: string }>();
 
@@ -93,10 +105,10 @@ export function createMinerClient({ transport, clock, drivers }: Parts): MinerCl
     const cutShort = new Promise<never>((_, reject) => {
       const stopTimer = clock.after(deadlineMs, () => reject(new MinerError('timeout')));
       const cancel = () => reject(new MinerError('cancelled'));
-      signal?.addEventListener('abort', cancel);
+      const cancellers = signal && cancellersOf(signal).add(cancel);
       requests.signal.addEventListener('abort', () => {
         stopTimer();
-        signal?.removeEventListener('abort', cancel);
+        cancellers?.delete(cancel);
       });
     });
 

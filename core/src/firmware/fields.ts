@@ -42,7 +42,7 @@ export const highest = (values: (number | null)[]) =>
   present(values).reduce<number | null>((top, value) => Math.max(top ?? value, value), null);
 
 export const total = (values: (number | null)[]) =>
-  present(values).reduce<number | null>((sum, value) => (sum ?? 0) + value, null);
+  number(present(values).reduce<number | null>((sum, value) => (sum ?? 0) + value, null));
 
 /** A MAC in any spelling, as `AA:BB:CC:DD:EE:FF`. */
 export function macAddress(value: unknown): string | null {

@@ -12,6 +12,9 @@ const SESSION_PATHS = ['/api/otp/session', '/api/v2/otp/session'];
 /** The miner honours a session for a day. */
 const SESSION_MS = 23 * HOUR_MS;
 
+/** Kept beside a link's memory, which one lost poll would empty. */
+const sessions = new WeakMap<MinerLink['memory'], { mac: unknown; token: string; until: number }>();
+
 async function openSession(link: MinerLink, headers: Record<string, string>) {
   for (const path of SESSION_PATHS) {
     const reply = await link.http(path, { method: 'POST', headers });
@@ -27,15 +30,17 @@ async function openSession(link: MinerLink, headers: Record<string, string>) {
  */
 export async function proofFor(link: MinerLink, info: Fields): Promise<Record<string, string>> {
   if (!isOn(info.otp)) return {};
-  const key = `session of ${text(info.macAddr)}`;
-  const kept = link.memory.get(key) as { token: string; until: number } | undefined;
-  if (kept && link.now() < kept.until) return { 'X-OTP-Session': kept.token };
-  // A write without a code counts as a wrong one, and five of those lock every client out.
-  if (!link.oneTimeCode) throw new MinerError('code-needed');
+  if (!link.oneTimeCode) {
+    const kept = sessions.get(link.memory);
+    const isOpen = kept && kept.mac === info.macAddr && link.now() < kept.until;
+    // A write without proof counts as a wrong code, and five of those lock every client out.
+    if (!isOpen) throw new MinerError('code-needed');
+    return { 'X-OTP-Session': kept.token };
+  }
 
   const code = { 'X-TOTP': link.oneTimeCode.replace(/\D/g, '') };
   const token = await openSession(link, code);
   if (!token) return code;
-  link.memory.set(key, { token, until: link.now() + SESSION_MS });
+  sessions.set(link.memory, { mac: info.macAddr, token, until: link.now() + SESSION_MS });
   return { 'X-OTP-Session': token };
 }
