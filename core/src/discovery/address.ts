@@ -9,6 +9,8 @@ export const USUAL_PORTS = { port: 80, socketPort: 4028 };
 
 const MAX_HOST_LENGTH = 253;
 const NAME_LABEL = /^(?!-)[a-z\d_-]{0,62}[a-z\d_]$/;
+/** No hostname ends in a number, and a URL parser takes anything that does for an IP address. */
+const MEANT_AS_IP = /(^|\.)([\d ]+|0x[\da-f]*)$/;
 const URL_PARTS = /^(?:([a-z][a-z\d+.-]*):\/\/)?(?:[^/?#]*@)?([^/?#]*)/;
 
 export type AddressProblem =
@@ -43,7 +45,7 @@ export function parseIpv4(text: string): Result<string, 'ipv4-shape' | 'ipv4-ran
 
 function parseHost(text: string): Result<string, AddressProblem> {
   if (!text) return fail('empty');
-  if (!/(^|\.)(\d+|0x[\da-f]*)$/.test(text)) {
+  if (!MEANT_AS_IP.test(text)) {
     const isName = text.split('.').every((label) => NAME_LABEL.test(label));
     return isName && text.length <= MAX_HOST_LENGTH ? ok(text) : fail('bad-name');
   }

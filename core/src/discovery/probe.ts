@@ -11,7 +11,7 @@ import { recognise, type Sighting } from './recognise';
 /** `sighting` is there if the miner was recognised, as it always is when a login is at fault. */
 export type ProbeFailure = MinerFailure & { sighting?: Sighting };
 
-interface ProbeOptions {
+export interface ProbeOptions {
   /** The user's own. Without it, a miner that needs one is offered its factory login once. */
   login?: Login | null;
   signal?: AbortSignal;
@@ -35,10 +35,10 @@ async function locate(
   return page.error.reason === 'unreachable' ? ok({ host, port, socketPort: port }) : page;
 }
 
-export async function probeSighting(
+async function readFirst(
   client: MinerClient,
   sighting: Sighting,
-  { login: ownLogin = null, signal }: ProbeOptions = {}
+  { login: ownLogin = null, signal }: ProbeOptions
 ): Probed {
   const target = { ...sighting.endpoint, driverId: sighting.driver.id };
   async function readWith(login: Login | null): Probed {
@@ -61,14 +61,16 @@ export async function probeSighting(
 }
 
 /** Takes an address as `parseAddress` gives it, or an endpoint whose two ports are known. */
+export async function sight(client: MinerClient, where: Address | Endpoint, signal?: AbortSignal) {
+  const endpoint = 'socketPort' in where ? ok(where) : await locate(client, where, signal);
+  return endpoint.ok ? recognise(client, endpoint.value, { signal }) : endpoint;
+}
+
 export async function probe(
   client: MinerClient,
-  where: Address | Endpoint,
+  where: Address | Endpoint | Sighting,
   options: ProbeOptions = {}
 ): Probed {
-  const { signal } = options;
-  const endpoint = 'socketPort' in where ? ok(where) : await locate(client, where, signal);
-  if (!endpoint.ok) return endpoint;
-  const sighting = await recognise(client, endpoint.value, { signal });
-  return sighting.ok ? probeSighting(client, sighting.value, options) : sighting;
+  const sighting = 'driver' in where ? ok(where) : await sight(client, where, options.signal);
+  return sighting.ok ? readFirst(client, sighting.value, options) : sighting;
 }

@@ -9,8 +9,8 @@ import { startInterview, type InterviewOptions } from './interview';
 export interface Sighting {
   endpoint: Endpoint;
   driver: Driver;
-  /** `null` where the firmware tells it only after a login. */
-  model: string | null;
+  /** The firmware's name, where it tells the model only after a login. */
+  model: string;
 }
 
 export async function recognise(
@@ -25,7 +25,7 @@ export async function recognise(
     if (interview.isOver()) break;
     try {
       const match = await driver.recognise(interview.link);
-      if (match) return ok({ endpoint, driver, model: match.model });
+      if (match) return ok({ endpoint, driver, model: match.model ?? driver.label });
     } catch (error) {
       // The port that failed this driver may be one that the next has no need of.
       if (error instanceof MinerError && error.failure.reason === 'caller-refused') {

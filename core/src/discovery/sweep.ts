@@ -41,6 +41,7 @@ export async function sweep(
     const patience = { signal, signOfLifeMs: SIGN_OF_LIFE_MS[pass] };
     const silent: string[] = [];
     let asked = 0;
+    onProgress?.({ pass, asked, total: waiting.length });
     await limit.map(waiting, async (host) => {
       const outcome = await recognise(client, { host, port, socketPort }, patience);
       if (signal?.aborted) return;
@@ -53,6 +54,7 @@ export async function sweep(
     return silent;
   }
 
-  await run('patient', await run('quick', hosts));
+  const silent = await run('quick', hosts);
+  if (silent.length && !signal?.aborted) await run('patient', silent);
   return found;
 }

@@ -18,12 +18,11 @@ const SUBNET_PROBLEMS: Record<SubnetProblem, string> = {
 
 type Options = Partial<typeof USUAL_PORTS> & { json?: boolean };
 
-function lineOf({ endpoint, driver, model }: Sighting, json = false) {
+function lineOf({ endpoint, model }: Sighting, json = false) {
   const { host, port } = endpoint;
-  const name = model ?? driver.label;
   return json
-    ? JSON.stringify({ host, port, model: name })
-    : `${formatAddress(endpoint).padEnd(16)} ${name}`;
+    ? JSON.stringify({ host, port, model })
+    : `${formatAddress(endpoint).padEnd(16)} ${model}`;
 }
 
 async function run(typed: string, { json, ...ports }: Options, command: Command) {
