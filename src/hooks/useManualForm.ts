@@ -1,0 +1,35 @@
+/** The form that adds a miner by its address, and leaves the screen once it is saved. */
+import { zodResolver } from '@hookform/resolvers/zod';
+import { newMinerForm } from '@pitlamp/core/discovery/forms';
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useEnrol } from '@/hooks/useEnrol';
+import { formProblemText } from '@/i18n/enrolText';
+import { showToast } from '@/utils/toast';
+
+export function useManualForm() {
+  const navigation = useNavigation();
+  const enrolling = useEnrol();
+  const { added, isPending, add } = enrolling;
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(newMinerForm(formProblemText)),
+    defaultValues: { address: '', port: '', name: '' },
+  });
+
+  // In an effect, so that the question about unsaved text has been lifted by then.
+  useEffect(() => {
+    if (!added) return;
+    showToast({ title: t('addMiner.added', { name: added.name }) });
+    navigation.goBack();
+  }, [added, navigation]);
+
+  return {
+    control,
+    enrolling,
+    isUnsaved: formState.isDirty && !added,
+    submit: () => isPending || handleSubmit((enrolment) => add(enrolment))(),
+  };
+}
