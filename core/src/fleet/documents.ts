@@ -59,7 +59,8 @@ export async function readSnapshot(db: Database, policy: Policy): Promise<Snapsh
     return new Map(rows.map(({ id, document }) => [id, schema.parse(JSON.parse(document))]));
   }
   const miners = await read('miners', minerSchema);
-  const vitals = await read('vitals', vitalsSchema);
+  // The next poll renews these, so one odd reply must never keep the app from starting.
+  const vitals = await read('vitals', vitalsSchema.catch(NO_VITALS));
   const contacts = await read('contacts', contactSchema);
   const baselines = await read('baselines', baselineSchema);
   const home = await read('home', z.array(z.string()));

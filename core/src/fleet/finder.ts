@@ -5,7 +5,6 @@ import { sweep } from '../discovery/sweep';
 import { withSearch } from './contact';
 import { sceneOf, withSteps } from './intake';
 import type { Ledger } from './ledger';
-import type { Miner } from './model';
 import type { EngineParts } from './parts';
 import { afterGivingUp } from './presence';
 import type { Answer, Reader } from './reader';
@@ -20,7 +19,7 @@ interface Parts extends Pick<EngineParts, 'client' | 'clock'> {
   ledger: Ledger;
   reader: Reader;
   whereabouts: Whereabouts;
-  onFound: (miner: Miner, answer: Answer) => Promise<void>;
+  onFound: (answer: Answer) => Promise<void>;
 }
 
 const missingIn = (snapshot: Snapshot, area: string) =>
@@ -41,12 +40,7 @@ export function createFinder({ client, clock, ledger, reader, whereabouts, onFou
 
   async function check(sighting: Sighting, signal: AbortSignal) {
     const answer = await reader.identify(sighting, signal);
-    if (!answer.ok) return;
-    const { hardwareId } = answer.value.report.identity;
-    const owner = dossiersOf(ledger.current()).find(
-      ({ miner, vitals }) => vitals.failure && hardwareId && miner.hardwareId === hardwareId
-    );
-    if (owner) await onFound(owner.miner, answer.value);
+    if (answer.ok) await onFound(answer.value);
   }
 
   async function sweepArea(area: string, isThorough: boolean, signal: AbortSignal) {

@@ -50,6 +50,17 @@ describe('a miner is its hardware', () => {
     }
   });
 
+  it('is found, with the rest, by adding it again after every address changed', async () => {
+    const rig = await createEngineRig();
+    const [a, b] = [await rig.add('A'), await rig.add('B')];
+    const hosts = [rig.lan.move(a.host), rig.lan.move(b.host)];
+    await rig.watch(MINUTE_MS);
+    const again = await rig.engine.addMiner({ ...a.candidate, host: hosts[0]! });
+    expect(again).toMatchObject({ error: { reason: 'duplicate' } });
+    await rig.watch(MINUTE_MS);
+    expect(rig.state()).toMatchObject({ miners: hosts.map((host) => ({ host })), events: [] });
+  });
+
   it('takes nothing from a stranger at its address', async () => {
     const rig = await createEngineRig();
     const a = await rig.add('A');

@@ -77,11 +77,12 @@ export function withReplica(
   const lineUp = replica.miners.map((miner): Dossier => {
     const own = before.dossiers.get(miner.id) ?? newDossier(miner);
     const vitals = replica.vitals[miner.id];
+    const baseline = withBetterRecord(replica.baselines[miner.id] ?? own.baseline, own.baseline);
     return {
       miner: unlessEqual(own.miner, miner),
       // A hub that has yet to poll a miner knows less of it than the phone does.
       vitals: vitals?.reading || vitals?.failure ? unlessEqual(own.vitals, vitals) : own.vitals,
-      baseline: unlessEqual(own.baseline, replica.baselines[miner.id] ?? own.baseline),
+      baseline: unlessEqual(own.baseline, baseline),
       contact: withoutMisses(own.contact),
     };
   });

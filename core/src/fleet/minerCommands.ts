@@ -29,16 +29,21 @@ export function createMinerCommands(parts: Parts): MinerCommands {
       const id = newId();
       const now = clock.now();
       const { login, report } = candidate;
+      const answer = { site: siteOf(candidate, driver), report, seenAt: now };
       if (login && !(await keyring.write(id, login))) return fail({ reason: 'storage' });
       const added = await ledger.edit((before) =>
         withNewMiner(before, candidate, { id, driver, now })
       );
-      if (!added.ok && login) await keyring.write(id, null);
-      if (!added.ok) return added;
+      if (!added.ok) {
+        if (login) await keyring.write(id, null);
+        // After a router has renumbered every miner, the user's own scan is what finds one again.
+        await watch.takeIfMissing(answer);
+        return added;
+      }
 
       const miner = ledger.current().dossiers.get(id)?.miner;
       if (!miner) return fail({ reason: 'not-found' });
-      await watch.takeAnswer(miner, { site: siteOf(candidate, driver), report, seenAt: now });
+      await watch.takeAnswer(miner, answer);
       return ok(miner);
     },
 

@@ -5,13 +5,14 @@ import { ok } from '../result';
 import { SECOND_MS } from '../time';
 import { POLL_INTERVAL_MS, withoutMisses } from './contact';
 import { createFinder } from './finder';
+import { findByHardware } from './identity';
 import { sceneOf, takeIn } from './intake';
 import type { Ledger } from './ledger';
 import type { Miner } from './model';
 import type { EngineParts } from './parts';
 import { createPoller } from './poller';
 import type { Poll, Reader, Answer } from './reader';
-import { dossiersOf, withDossiers, type Dossier, type Snapshot } from './snapshot';
+import { dossiersOf, minersOf, withDossiers, type Dossier, type Snapshot } from './snapshot';
 import { createWhereabouts } from './whereabouts';
 
 /** The system ends a background task after about 30 s, and the widget needs its share. */
@@ -34,7 +35,7 @@ export function createWatch(parts: Parts) {
   const { clock, network, ledger, reader, outbox, afterRound } = parts;
   const whereabouts = createWhereabouts(parts);
   const poller = createPoller({ clock, read: reader.poll, isUrgent: isBlock, onBatch: take });
-  const finder = createFinder({ ...parts, whereabouts, onFound: takeAnswer });
+  const finder = createFinder({ ...parts, whereabouts, onFound: takeIfMissing });
   /** Set while started. */
   let session: AbortController | null = null;
   let stopListening: (() => void) | undefined;
@@ -60,6 +61,13 @@ export function createWatch(parts: Parts) {
     await whereabouts.readAddresses();
     const timing = { dueAt: answer.seenAt, endedAt: answer.seenAt, skippedPolls: 0 };
     await take([{ miner, outcome: ok(answer), stint: whereabouts.stint(), ...timing }]);
+  }
+
+  /** Takes a reading if it is that of a miner that no longer answers at its own address. */
+  async function takeIfMissing(answer: Answer) {
+    const snapshot = ledger.current();
+    const owner = findByHardware(minersOf(snapshot), answer.report.identity.hardwareId);
+    if (owner && snapshot.dossiers.get(owner.id)?.vitals.failure) await takeAnswer(owner, answer);
   }
 
   async function poll(signal: AbortSignal, isWanted: (dossier: Dossier) => boolean = () => true) {
@@ -138,6 +146,7 @@ export function createWatch(parts: Parts) {
       if (session) void poll(session.signal, isWanted);
     },
     takeAnswer,
+    takeIfMissing,
   };
 }
 
