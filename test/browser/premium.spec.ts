@@ -125,8 +125,9 @@ test('a downgrade polls the first three miners, locks the rest and deletes nothi
     bridge.on('framesent', ({ payload }) => polled.add(JSON.parse(String(payload)).input?.host))
   );
   async function namesPolled() {
+    await app.poll();
     polled.clear();
-    await app.advance(20_000);
+    await app.poll();
     return miners.filter(({ host }) => polled.has(host)).map(({ name }) => name);
   }
 

@@ -15,7 +15,7 @@ const trialText = (t: TFunction, { trial }: Plan) =>
 
 interface PickerProps {
   plans: Plan[];
-  chosen: PlanId;
+  chosen: PlanId | null;
   onChoose: (planId: PlanId) => void;
   disabled: boolean;
 }

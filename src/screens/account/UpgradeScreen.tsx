@@ -63,12 +63,12 @@ export function UpgradeScreen() {
   const source = useEntitlement()?.source ?? 'none';
   const subscription = useAccount((account) => account.subscription);
   const { plans, dealing } = useShop();
-  const [wanted, setWanted] = useState<PlanId>('yearly');
+  const [wanted, setWanted] = useState<PlanId | null>(source === 'none' ? 'yearly' : null);
 
   const offered = (plans.data?.ok ? plans.data.value : []).filter(({ id }) =>
     isWorthBuying(id, source, subscription)
   );
-  const plan = offered.find(({ id }) => id === wanted) ?? offered.at(-1);
+  const plan = offered.find(({ id }) => id === wanted);
   const running = dealing.isPending ? dealing.variables.kind : null;
   const wasApproved = dealing.data === 'pending' && dealing.variables.planId === source;
   const outcome = wasApproved ? 'bought' : dealing.data;
@@ -76,7 +76,7 @@ export function UpgradeScreen() {
   const footer = (outcome ?? plan) && (
     <>
       {outcome && <Outcome of={outcome} />}
-      {plan && outcome !== 'bought' && (
+      {plan && (
         <BuyButton
           plan={plan}
           busy={running === 'buy'}
@@ -114,14 +114,14 @@ export function UpgradeScreen() {
       <Perks />
       {source !== 'lifetime' && (
         <Section title={t(source === 'none' ? 'upgrade.choose' : 'upgrade.change')}>
-          {!plan && plans.isFetching && <Skeleton className="h-48" />}
+          {plans.isFetching && !plans.data?.ok && <Skeleton className="h-48" />}
           {!plans.isFetching && !plans.data?.ok && (
             <Outcome of="unavailable" onRetry={plans.refetch} />
           )}
-          {plan && (
+          {offered.length > 0 && (
             <PlanPicker
               plans={offered}
-              chosen={plan.id}
+              chosen={wanted}
               onChoose={choose}
               disabled={dealing.isPending}
             />

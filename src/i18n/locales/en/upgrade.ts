@@ -10,7 +10,7 @@ export const upgrade = {
   },
   adds: 'What Premium adds',
   perks: {
-    miners: { title: 'Up to {{premium}} miners', body: 'Free watches {{free}}.' },
+    miners: { title: 'Up to {{premium}} miners', body: 'The free tier watches {{free}}.' },
     history: { title: 'A year of history', body: 'With 7-day, 30-day and 1-year charts.' },
     alerts: { title: 'Alerts for trouble', body: 'Offline, too hot, not hashing, pool changed.' },
     tuning: { title: 'Tuning and bulk changes', body: 'Presets, and one change to many miners.' },
