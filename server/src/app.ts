@@ -22,15 +22,8 @@ export function createBackendApi({ pool, log }: Context) {
     version: '1',
     maxBodyBytes: MAX_BODY_BYTES,
     onFault: (err, { req }) => log.error({ err, method: req.method, path: req.path }, 'fault'),
-  });
-
-  api.app.use(async (http, next) => {
-    const startMs = performance.now();
-    await next();
-    const { status } = http.res;
-    const tookMs = Math.round(performance.now() - startMs);
-    const entry = { method: http.req.method, path: http.req.path, status, tookMs };
-    log[status < 400 ? 'debug' : 'info'](entry, 'request');
+    onRefusal: ({ status, code }, { req }) =>
+      log.info({ status, code, method: req.method, path: req.path }, 'refused'),
   });
 
   api.open(health, async () => {

@@ -13,6 +13,7 @@ interface ApiOptions {
   maxBodyBytes: number;
   /** Hears of each error that is answered with 500. */
   onFault(error: Error, http: Context): void;
+  onRefusal?(refusal: Refusal, http: Context): void;
 }
 
 type Awaitable<T> = T | Promise<T>;
@@ -55,7 +56,7 @@ function badRequest({ issues }: z.ZodError, part: string) {
 export const bearerToken = (http: Context) =>
   /^Bearer +(\S+)$/i.exec(http.req.header('authorization') ?? '')?.[1];
 
-export function createApi({ title, version, maxBodyBytes, onFault }: ApiOptions) {
+export function createApi({ title, version, maxBodyBytes, onFault, onRefusal }: ApiOptions) {
   const app = new OpenAPIHono<Env>({
     defaultHook(result) {
       if (!result.success) throw badRequest(result.error, result.target);
@@ -69,7 +70,8 @@ export function createApi({ title, version, maxBodyBytes, onFault }: ApiOptions)
   app.notFound((http) => http.json({ code: 'not-found', message: 'There is no such route.' }, 404));
   app.onError((error, http) => {
     const refusal = asRefusal(error);
-    if (!refusal) onFault(error, http);
+    if (refusal) onRefusal?.(refusal, http);
+    else onFault(error, http);
     const { code, message, status, headers } =
       refusal ?? new Refusal(500, 'server-error', 'The server failed. Try again later.');
     return http.json({ code, message }, status, headers);
@@ -92,14 +94,16 @@ export function createApi({ title, version, maxBodyBytes, onFault }: ApiOptions)
       await next();
     };
     return (contract, handler) => {
-      const middleware = contract.body ? [guard, limitBody] : [guard];
+      // Hono is much quicker on a route with no middleware, which is one with nothing to validate.
+      const hasInput = contract.params ?? contract.query ?? contract.body;
+      const middleware = [...(hasInput ? [guard] : []), ...(contract.body ? [limitBody] : [])];
       async function answer(http: Context<Env, string, Validated>) {
         // The route was built from this contract, so its parts have the contract's types.
         const reply: unknown = await handler({
           params: http.req.valid('param'),
           query: http.req.valid('query'),
           body: http.req.valid('json'),
-          caller: http.get('caller'),
+          caller: hasInput ? http.get('caller') : await identify(http),
           http,
         } as never);
         return contract.reply ? http.json(reply) : http.body(null, 204);

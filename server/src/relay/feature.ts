@@ -7,21 +7,23 @@ import type { Context, Feature } from '../context';
 import { addAppRoutes } from './appRoutes';
 import { createCourier, type Courier } from './courier';
 import { takeEvents } from './intake';
-import { findHub, unpair } from './pairings';
+import { unpair } from './pairings';
 import { hearHub, raiseSilenceAlarms } from './silence';
 
 const UNSENT_KEPT_MS = 7 * DAY_MS;
 const EVENT_IDS_KEPT_MS = 30 * DAY_MS;
 
 function addHubRoutes(api: Api, context: Context, courier: Courier) {
-  const hub = api.guarded((credential) => findHub(context.db, credential));
-
-  hub(relayApi.heartbeat, async ({ caller }) => {
-    if (await hearHub(context, caller.accountId)) courier.wake();
+  // Every call is a sign of life, so a heartbeat is just a call that asks for nothing.
+  const hub = api.guarded(async (credential) => {
+    const heard = await hearHub(context, credential);
+    if (heard?.isBack) courier.wake();
+    return heard;
   });
 
+  hub(relayApi.heartbeat, () => undefined);
+
   hub(relayApi.sendEvents, async ({ caller, body }) => {
-    await hearHub(context, caller.accountId);
     const deferred = await takeEvents(context, caller.accountId, body.events);
     courier.wake();
     return { deferred };

@@ -15,13 +15,6 @@ export async function readPairing(db: Database, accountId: string): Promise<Remo
   return { ...hub, pairedAt: isoTime(hub.pairedAt), lastHeardAt: isoTime(hub.lastHeardAt) };
 }
 
-export const findHub = (db: Database, credential: string) =>
-  db
-    .selectFrom('hubs')
-    .select('accountId')
-    .where('credentialHash', '=', hashToken(credential))
-    .executeTakeFirst();
-
 interface NewPairing {
   accountId: string;
   hubId: string;

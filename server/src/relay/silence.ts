@@ -2,6 +2,7 @@
 import { MINUTE_MS, SECOND_MS } from '@pitlamp/core/time';
 
 import type { Context } from '../context';
+import { hashToken } from '../secrets';
 import { noticeDraft } from './messages';
 import { enqueue, inTransaction } from './outbox';
 
@@ -53,6 +54,24 @@ async function listenedMs(context: Context) {
   return now - listeningSince;
 }
 
+interface SeenHub {
+  accountId: string;
+  unreachable: boolean;
+  lastHeardAt?: number;
+}
+
+/** Raises or ends a hub's alarm and says so, unless it has changed since it was `seen`. */
+const turn = (outer: Context, seen: SeenHub, at: number) =>
+  inTransaction(outer, async (context) => {
+    const { numUpdatedRows } = await context.db
+      .updateTable('hubs')
+      .set({ unreachable: !seen.unreachable })
+      .where((eb) => eb.and(seen))
+      .executeTakeFirstOrThrow();
+    const news = noticeDraft(seen.unreachable ? 'reachable' : 'unreachable', at);
+    if (numUpdatedRows > 0n) await enqueue(context, seen.accountId, [news]);
+  });
+
 /** Queues one "home unreachable" for each hub that has newly gone silent. */
 export async function raiseSilenceAlarms(context: Context) {
   const silentSince = context.clock.now() - SILENCE_MS;
@@ -65,38 +84,18 @@ export async function raiseSilenceAlarms(context: Context) {
     .$narrowType<{ lastHeardAt: number }>()
     .execute();
 
-  for (const hub of silent) {
-    await inTransaction(context, async (tx) => {
-      // Unless the hub was heard, or another copy raised the alarm, in the meantime.
-      const { numUpdatedRows } = await tx.db
-        .updateTable('hubs')
-        .set({ unreachable: true })
-        .where((eb) => eb.and(hub))
-        .executeTakeFirstOrThrow();
-      if (numUpdatedRows === 0n) return;
-      await enqueue(tx, hub.accountId, [noticeDraft('unreachable', hub.lastHeardAt)]);
-    });
-  }
+  for (const hub of silent) await turn(context, hub, hub.lastHeardAt);
 }
 
-/** Notes that the hub was heard. Returns true if that ends an alarm, and then queues the news. */
-export async function hearHub(context: Context, accountId: string) {
+/** Notes that a hub was heard, and queues the news if that ends an alarm. */
+export async function hearHub(context: Context, credential: string) {
   const now = context.clock.now();
   const hub = await context.db
     .updateTable('hubs')
     .set({ lastHeardAt: now })
-    .where('accountId', '=', accountId)
-    .returning('unreachable')
+    .where('credentialHash', '=', hashToken(credential))
+    .returning(['accountId', 'unreachable'])
     .executeTakeFirst();
-  if (!hub?.unreachable) return false;
-
-  await inTransaction(context, async (tx) => {
-    const { numUpdatedRows } = await tx.db
-      .updateTable('hubs')
-      .set({ unreachable: false })
-      .where((eb) => eb.and({ accountId, unreachable: true }))
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows > 0n) await enqueue(tx, accountId, [noticeDraft('reachable', now)]);
-  });
-  return true;
+  if (hub?.unreachable) await turn(context, hub, now);
+  return hub && { accountId: hub.accountId, isBack: hub.unreachable };
 }
