@@ -1,14 +1,13 @@
 /** The hub's command line, as a process of its own that listens on loopback. */
-import { spawn } from 'node:child_process';
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
 const ROOT = join(import.meta.dirname, '../..');
 
-export function runHub(...args: string[]) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'hub/src/main.ts', ...args], {
-    cwd: ROOT,
-  });
+export function runHub(args: string[], preloads: string[] = []) {
+  const execArgv = ['tsx', ...preloads].flatMap((name) => ['--import', name]);
+  const child = fork('hub/src/main.ts', args, { cwd: ROOT, execArgv, silent: true });
   const exit = once(child, 'close').then(([code]) => code as number | null);
   let output = '';
   const invitation = new Promise<{ url: string; code: string } | null>((resolve) => {
@@ -17,13 +16,13 @@ export function runHub(...args: string[]) {
       const [, url, code] = /Address +(\S+)\nPairing code +(\d{4} \d{4})/.exec(output) ?? [];
       if (url && code) resolve({ url, code: code.replace(' ', '') });
     };
-    child.stdout.on('data', hear);
-    child.stderr.on('data', hear);
+    child.stdout?.on('data', hear);
+    child.stderr?.on('data', hear);
     void exit.then(() => resolve(null));
   });
 
   return {
-    pid: child.pid,
+    child,
     exit,
     output: () => output,
     /** The address and code that it printed. */
@@ -32,5 +31,5 @@ export function runHub(...args: string[]) {
   };
 }
 
-export const serveHub = (dataDir: string, port = '0') =>
-  runHub('serve', '--data', dataDir, '--host', '127.0.0.1', '--port', port);
+export const serveHub = (dataDir: string, port = '0', preloads: string[] = []) =>
+  runHub(['serve', '--data', dataDir, '--host', '127.0.0.1', '--port', port], preloads);

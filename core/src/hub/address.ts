@@ -47,6 +47,7 @@ function withScheme(bare: string) {
 export function readHubUrl(typed: string): Result<string, 'empty' | 'malformed' | 'insecure'> {
   const text = typed.trim().replace(/\s*([:./])\s*/g, '$1');
   if (!text) return fail('empty');
+  if (/\s/.test(text)) return fail('malformed');
   const url = text.includes('://') ? parseUrl(text) : withScheme(text);
   if (!url || !/^https?:$/.test(url.protocol) || url.username || url.password) {
     return fail('malformed');

@@ -53,7 +53,7 @@ describe('hub serve', { timeout: 120_000 }, () => {
     expect(hub.output()).toContain('▄');
 
     const rival = serveHub(dataDir);
-    const request = await pairWith(await runHub('pair', '--data', dataDir).invitation());
+    const request = await pairWith(await runHub(['pair', '--data', dataDir]).invitation());
     expect((await request('GET', '/phones')).body).toHaveLength(1);
     expect([await rival.exit, rival.output()]).toEqual([1, expect.stringContaining('Another hub')]);
 
@@ -63,7 +63,7 @@ describe('hub serve', { timeout: 120_000 }, () => {
 
   it('says what is wrong with its arguments', async () => {
     const dataDir = await temporaryFolder();
-    const [badPort, noHub] = [serveHub(dataDir, '80a'), runHub('pair', '--data', dataDir)];
+    const [badPort, noHub] = [serveHub(dataDir, '80a'), runHub(['pair', '--data', dataDir])];
     expect([await badPort.exit, await noHub.exit]).toEqual([1, 1]);
     expect(badPort.output()).toContain('A port is a number');
     expect(noHub.output()).toContain(`There is no hub in ${dataDir}`);
