@@ -60,6 +60,9 @@ export const settingsLine = (settings: Settings) =>
 export const presetName = (label: PresetLabel): string =>
   'grade' in label ? t(`tuning.grade.${label.grade}`) : label.name;
 
+/** Lets a narrow screen break the line before the port, rather than inside it. */
+export const poolAddressText = (address: string) => address.replace(/:\d+$/, '\u200b$&');
+
 export function poolProblemText(problem: PoolProblem): string {
   switch (problem.kind) {
     case 'required':
@@ -98,6 +101,8 @@ export const cautionText = (caution: Caution): string =>
 
 export function outcomeText(outcome: Outcome): string {
   if (outcome.status === 'applied' && outcome.replyLost) return t('controls.outcomeBody.replyLost');
+  if (outcome.status === 'unknown' && outcome.unreadable)
+    return t('controls.outcomeBody.unreadable');
   if (outcome.status === 'refused' && outcome.words) {
     return t('controls.outcomeBody.refusedWith', { words: outcome.words });
   }

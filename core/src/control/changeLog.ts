@@ -64,6 +64,7 @@ export async function listChanges(db: Database, minerId: string): Promise<Logged
 export function undoOf({ summary, outcome }: LoggedChange): Settings | null {
   const didNothing =
     outcome.status === 'refused' || (outcome.status === 'not-applied' && !outcome.found);
-  if (summary.kind !== 'settings' || didNothing) return null;
+  // Undoing a way back would put a miner on a preset that it failed, with nobody watching.
+  if (summary.kind !== 'settings' || summary.step === 'way-back' || didNothing) return null;
   return keysOf(summary.before).length ? summary.before : null;
 }

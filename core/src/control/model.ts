@@ -43,9 +43,18 @@ export type PoolLine = z.infer<typeof poolLineSchema>;
 const passwordSourceSchema = z.enum(['kept', 'typed', 'saved']);
 export type PasswordSource = z.infer<typeof passwordSourceSchema>;
 
+const trialStepSchema = z.enum(['trial', 'way-back']);
+export type TrialStep = z.infer<typeof trialStepSchema>;
+
 /** A change as old → new, for the preview and the log. It never holds a password. */
 export const summarySchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('settings'), before: settingsSchema, after: settingsSchema }),
+  z.object({
+    kind: z.literal('settings'),
+    before: settingsSchema,
+    after: settingsSchema,
+    /** Present where a trial made the change. */
+    step: trialStepSchema.optional(),
+  }),
   z.object({
     kind: z.literal('pools'),
     before: z.array(poolLineSchema),
@@ -63,7 +72,8 @@ export const outcomeSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('refused'), words: z.string().nullable() }),
   /** `found` is what the miner has instead, if that is neither the old nor the new settings. */
   z.object({ status: z.literal('not-applied'), found: settingsSchema.optional() }),
-  z.object({ status: z.literal('unknown') }),
+  /** With `unreadable`, the miner said yes to something that it never reports. */
+  z.object({ status: z.literal('unknown'), unreadable: z.boolean().optional() }),
 ]);
 export type Outcome = z.infer<typeof outcomeSchema>;
 

@@ -60,14 +60,20 @@ function numberFor(grade: Grade, key: NumberKey, sheet: SettingsSheet) {
   return rungs.slice(0, STEPS[key] ?? 1).at(-1) ?? stock;
 }
 
+/** `names` run from the coolest. Where none is called eco, Eco is halfway down from stock. */
+function modeFor(grade: Grade, names: string[] = []) {
+  const placeOf = (wanted: Grade) => names.findIndex((name) => MODE_NAMES[wanted].includes(name));
+  const halfway = grade === 'eco' ? names[Math.floor(placeOf('stock') / 2)] : undefined;
+  return names[placeOf(grade)] ?? halfway;
+}
+
 function tuningFor(grade: Grade, sheet: SettingsSheet): Tuning {
-  const modeFor = (names?: string[]) => names?.find((name) => MODE_NAMES[grade].includes(name));
   const tuning = {
     frequencyMhz: numberFor(grade, 'frequencyMhz', sheet),
     coreVoltageMv: numberFor(grade, 'coreVoltageMv', sheet),
     powerTargetW: numberFor(grade, 'powerTargetW', sheet),
-    workMode: modeFor(sheet.offers.workMode),
-    workLevel: modeFor(sheet.offers.workLevel),
+    workMode: modeFor(grade, sheet.offers.workMode),
+    workLevel: modeFor(grade, sheet.offers.workLevel),
   };
   return pick(tuning, TUNING_KEYS);
 }

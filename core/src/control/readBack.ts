@@ -45,6 +45,7 @@ export async function readBack(
   // With no reply, the old state proves nothing: the write may be queued, or wait for a restart.
   if (finding?.is === 'different' && effect) return { status: 'not-applied', found: finding.found };
   if (finding && effect === 'after-restart') return { status: 'needs-restart' };
+  if (finding?.is === 'unreadable' && effect) return { status: 'unknown', unreadable: true };
   if (finding?.is !== 'matching') return { status: 'unknown' };
   const replyLost = !effect && plan.summary.kind !== 'restart';
   return replyLost ? { status: 'applied', replyLost } : { status: 'applied' };

@@ -3,7 +3,7 @@ import type { Settings } from '../firmware/control';
 import { fail, ok } from '../result';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import { cautionsFor, isAllowed, rangeOf } from './limits';
-import { keysOf, NUMBER_KEYS, pick, type SettingKey } from './model';
+import { keysOf, NUMBER_KEYS, pick, type SettingKey, type TrialStep } from './model';
 import type { Finding, Planned, Sight } from './plan';
 
 /** These make a miner stop or retune its boards before it shows them. */
@@ -55,7 +55,7 @@ function compare(before: Settings, change: Settings, now: Settings): Finding {
 }
 
 /** Skips the ranges, so it is only for values that this very miner was running on. */
-export function planRestore(wanted: Settings, sight: Sight): Planned {
+export function planRestore(wanted: Settings, sight: Sight, step?: TrialStep): Planned {
   const { settings: sheet, control } = sight;
   const writer = control.settings;
   const change = changeFrom(sheet.current, wanted);
@@ -67,7 +67,7 @@ export function planRestore(wanted: Settings, sight: Sight): Planned {
 
   const before = withWholeFan(sheet.current, keys);
   return ok({
-    summary: { kind: 'settings', before, after: change },
+    summary: { kind: 'settings', before, after: change, step },
     cautions: cautionsFor(change, sheet),
     send: (link) => writer.write(link, change),
     readBack: {
@@ -78,7 +78,7 @@ export function planRestore(wanted: Settings, sight: Sight): Planned {
   });
 }
 
-export function planSettings(wanted: Settings, sight: Sight): Planned {
+export function planSettings(wanted: Settings, sight: Sight, step?: TrialStep): Planned {
   const change = changeFrom(sight.settings.current, wanted);
   for (const key of NUMBER_KEYS) {
     const [value, range] = [change[key], rangeOf(key, sight.settings)];
@@ -86,5 +86,5 @@ export function planSettings(wanted: Settings, sight: Sight): Planned {
       return fail({ reason: 'out-of-range', key, range });
     }
   }
-  return planRestore(wanted, sight);
+  return planRestore(wanted, sight, step);
 }

@@ -17,7 +17,7 @@ export function createUpkeep(parts: ControlParts, release: (minerId: string) => 
     await db.deleteFrom('changes').where('minerId', '=', minerId).execute();
   }
 
-  async function sweep() {
+  async function sweep(justDeleted: string[]) {
     const owners = await db
       .selectFrom('poolConfigs')
       .select('minerId')
@@ -25,12 +25,12 @@ export function createUpkeep(parts: ControlParts, release: (minerId: string) => 
       .union(db.selectFrom('trials').select('minerId'))
       .execute();
     const gone = owners.map(({ minerId }) => minerId).filter((minerId) => !isListed(minerId));
-    await Promise.all(gone.map(forget));
+    await Promise.all([...new Set([...gone, ...justDeleted])].map(forget));
   }
 
   // What a failed sweep leaves is found again by the next one.
-  const trySweep = () => void sweep().catch(() => undefined);
-  trySweep();
+  const trySweep = (justDeleted: string[]) => void sweep(justDeleted).catch(() => undefined);
+  trySweep([]);
 
   return {
     /** Keeps `work` from storing anything for a deleted miner. `undefined` if it failed or did not run. */
@@ -39,7 +39,9 @@ export function createUpkeep(parts: ControlParts, release: (minerId: string) => 
         isListed(minerId) ? work().catch(() => undefined) : undefined
       ),
     close: fleet.state.subscribe(({ miners }, before) => {
-      if (miners !== before.miners && before.miners.some(({ id }) => !isListed(id))) trySweep();
+      if (miners === before.miners) return;
+      const deleted = before.miners.map(({ id }) => id).filter((id) => !isListed(id));
+      if (deleted.length) trySweep(deleted);
     }),
   };
 }

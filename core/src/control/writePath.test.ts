@@ -139,7 +139,9 @@ test.each([
 
 test('a setting that the miner cannot show ends as unknown', async () => {
   const nano = await (await createControlRig()).add('avalon-nano-3s');
-  expect(await nano.set({ fanMode: 'manual', fanPct: 15 })).toEqual(ended('unknown'));
+  expect(await nano.set({ fanMode: 'manual', fanPct: 15 })).toEqual(
+    ended('unknown', { unreadable: true })
+  );
 });
 
 test('a 200 for an ignored setting or restart is "not applied"', async () => {

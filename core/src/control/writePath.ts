@@ -27,8 +27,13 @@ export const isTurnedAway = (obstacle: Obstacle) =>
 export type Written = Result<Outcome, Obstacle>;
 export type Write = (minerId: string, job: Job, credentials?: Credentials) => Promise<Written>;
 
-export const tookHold = (written: Written) =>
-  written.ok && (written.value.status === 'applied' || written.value.status === 'needs-restart');
+/** The miner took the change, as far as it can tell us. */
+export function tookHold(written: Written) {
+  if (!written.ok) return false;
+  const outcome = written.value;
+  if (outcome.status === 'unknown') return outcome.unreadable === true;
+  return outcome.status === 'applied' || outcome.status === 'needs-restart';
+}
 
 export function createWritePath({ db, clock, fleet }: ControlParts, visits: Visits): Write {
   const announce = (minerId: string, topic: Topic) =>

@@ -11,6 +11,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useBulkRun, type BulkOrder } from '@/hooks/useBulkRun';
+import { presetName } from '@/i18n/controlText';
 
 interface Props {
   order: BulkOrder;
@@ -22,6 +23,7 @@ interface Props {
 export function BulkReview({ order, onOrder, onDone }: Props) {
   const { t } = useTranslation();
   const { rows, isSent, send, record } = useBulkRun(order);
+  const { request } = order;
   const checked = rows.filter(({ prepared }) => prepared).length;
   const ready = rows.filter(({ prepared }) => prepared?.ok).length;
   const finished = rows.filter(({ written }) => written).length;
@@ -56,7 +58,11 @@ export function BulkReview({ order, onOrder, onDone }: Props) {
   return (
     <Screen
       title={t('controls.bulk.title')}
-      subtitle={t(`controls.bulk.kind.${order.request.kind}`)}
+      subtitle={
+        request.kind === 'preset'
+          ? presetName(request.label)
+          : t(`controls.bulk.kind.${request.kind}`)
+      }
       footer={footer}
     >
       <View role="status" aria-live="polite" className="gap-2">
@@ -65,13 +71,13 @@ export function BulkReview({ order, onOrder, onDone }: Props) {
           <ProgressBar label={status} value={isSent ? finished / ready : checked / rows.length} />
         )}
       </View>
-      {order.request.kind === 'preset' && <KeepOpenNote />}
+      {request.kind === 'preset' && <KeepOpenNote />}
       <View className="gap-3">
         {rows.map((row) => (
           <BulkRowCard key={row.miner.id} {...row} isSent={isSent} onWritten={record} />
         ))}
       </View>
-      <DiscardGuard when={order.request.kind === 'pools' && !isSent} />
+      <DiscardGuard when={request.kind === 'pools' && !isSent} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text, type Tone } from '@/components/Text';
-import { settingText, shownKeys } from '@/i18n/controlText';
+import { poolAddressText, settingText, shownKeys } from '@/i18n/controlText';
 
 function SettingChange(change: { label: string; before: string; after: string }) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ function Pools({ title, pools, tone }: PoolsProps) {
           </Text>
           <View className="flex-1">
             <Text variant="caption" tone={tone} className="font-medium">
-              {url}
+              {poolAddressText(url)}
             </Text>
             <Text variant="small" tone={tone} className="font-mono">
               {worker}

@@ -16,18 +16,19 @@ export function wantsLogin(obstacle: Obstacle | null) {
 }
 
 interface Props {
-  miner: Miner;
+  miner: Pick<Miner, 'driverId'>;
+  /** Left out, it is the factory login, which many owners never change. */
+  initial?: Login;
   busy?: boolean;
   onSubmit: (login: Login) => unknown;
 }
 
-/** Starts out with the factory login, which many owners never change. */
-export function LoginForm({ miner, busy, onSubmit }: Props) {
+export function LoginForm({ miner, initial, busy, onSubmit }: Props) {
   const { t } = useTranslation();
   const driver = useRuntime().client.drivers.find(({ id }) => id === miner.driverId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(loginSchema, { error: () => t('controls.login.tooLong') }),
-    defaultValues: driver?.login?.factory ?? { user: '', password: '' },
+    defaultValues: initial ?? driver?.login?.factory ?? { user: '', password: '' },
   });
   const submit = handleSubmit(({ user, password }) => onSubmit({ user: user.trim(), password }));
   return (

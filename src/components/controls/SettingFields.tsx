@@ -29,16 +29,14 @@ function SettingSection({
   children,
 }: PropsWithChildren<{ name: SettingKey; sheet: SettingsSheet }>) {
   const { t } = useTranslation();
+  const value = settingText(name, sheet.current);
   const now = (
     <Text variant="mono" className="shrink text-right">
-      {t('controls.now', { value: settingText(name, sheet.current) })}
+      {sheet.current[name] === undefined ? value : t('controls.now', { value })}
     </Text>
   );
   return (
-    <Section
-      title={t(`controls.setting.${name}`)}
-      accessory={sheet.current[name] !== undefined && now}
-    >
+    <Section title={t(`controls.setting.${name}`)} accessory={now}>
       {children}
     </Section>
   );

@@ -7,6 +7,7 @@ import {
 } from '@pitlamp/core/control/poolDrafts';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Section } from '@/components/Card';
 import { PoolForm } from '@/components/pools/PoolForm';
@@ -15,6 +16,7 @@ import { ReorderList } from '@/components/ReorderList';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { PoolItem, PoolList } from '@/hooks/usePoolList';
+import { obstacleText } from '@/i18n/controlText';
 
 const NEW_POOL: PoolDraft = { fromSlot: null, url: '', worker: '', password: '' };
 
@@ -47,6 +49,20 @@ function OpenPool({ list, index }: { list: PoolList; index: number }) {
       />
     </Section>
   );
+}
+
+/** Why the edited list cannot be sent yet. */
+function Hindrance({ list: { isEdited, obstacle, open } }: { list: PoolList }) {
+  const { t } = useTranslation();
+  if (!isEdited || !obstacle) return null;
+  const action =
+    obstacle.reason === 'bad-pool'
+      ? {
+          label: t('pools.edit', { number: obstacle.index + 1 }),
+          onPress: () => open(obstacle.index),
+        }
+      : undefined;
+  return <Banner tone="caution" title={obstacleText(obstacle)} action={action} />;
 }
 
 export function PoolListEditor({ list }: { list: PoolList }) {
@@ -88,6 +104,7 @@ export function PoolListEditor({ list }: { list: PoolList }) {
       ) : (
         <Text tone="muted">{t('pools.none')}</Text>
       )}
+      <Hindrance list={list} />
       {items.length < basis.rules.maxPools && (
         <Button
           label={t('pools.add')}

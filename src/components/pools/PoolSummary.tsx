@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
+import { poolAddressText } from '@/i18n/controlText';
 
 interface Props extends PoolLine {
   isActive: boolean;
@@ -19,7 +20,7 @@ export function PoolSummary({ url, worker, isActive, needsPassword = false }: Pr
   return (
     <View className="gap-1">
       <Text variant="caption" className="font-semibold">
-        {address ? `${address.host}:${address.port}` : url}
+        {poolAddressText(address ? `${address.host}:${address.port}` : url)}
       </Text>
       <Text variant="small" tone="muted" className="font-mono">
         {worker}

@@ -29,10 +29,11 @@ function Entry({ entry, onUndo }: { entry: LoggedChange; onUndo: (change: Change
   const away = useFleet((state) => state.away);
   const time = useFormat().dateTime(entry.at);
   const settings = undoOf(entry);
+  const kind = (entry.summary.kind === 'settings' && entry.summary.step) || entry.summary.kind;
   return (
     <Card className="mt-3">
       <View className="flex-row items-start gap-2">
-        <RowLabel label={t(`controls.log.kind.${entry.summary.kind}`)} hint={time} />
+        <RowLabel label={t(`controls.log.kind.${kind}`)} hint={time} />
         <OutcomeBadge written={ok(entry.outcome)} />
       </View>
       <ChangeSummary summary={entry.summary} />

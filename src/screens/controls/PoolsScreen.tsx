@@ -21,7 +21,6 @@ import { Screen } from '@/components/Screen';
 import { usePoolsRead } from '@/hooks/useControl';
 import { useFleet } from '@/hooks/useFleet';
 import { itemsOf, usePoolList } from '@/hooks/usePoolList';
-import { obstacleText } from '@/i18n/controlText';
 import type { ScreenProps } from '@/types/navigation';
 
 function Pools({ miner, view, read }: Gated<PoolsView>) {
@@ -50,9 +49,6 @@ function Pools({ miner, view, read }: Gated<PoolsView>) {
       <ReachNotice read={read} />
       <RestartNotice minerId={miner.id} onRestart={() => setChange({ kind: 'restart' })} />
       <PoolListEditor list={list} />
-      {showsList && isEdited && obstacle && (
-        <Banner tone="caution" title={obstacleText(obstacle)} />
-      )}
       {showsList && offersSaved && (
         <RowGroup>
           <Row

@@ -22,7 +22,7 @@ export function planTrial(
   sight: Sight,
   thresholdC: number
 ): Result<Plan & { trial: Trial }, Obstacle> {
-  const planned = planSettings(tuning, sight);
+  const planned = planSettings(tuning, sight, 'trial');
   if (!planned.ok) return planned;
   const { report, settings } = sight;
   const tried = changeFrom(settings.current, tuning);
@@ -43,7 +43,7 @@ export function planTrial(
   } as const;
   return ok({
     ...planned.value,
-    // Sent with no session, to prove that the way back needs none: any lost reply ends a session.
+    // Sent with no session, to prove that the way back needs none: closing the app ends a session.
     send: (link) => planned.value.send({ ...link, memory: new Map() }),
     trial: { minerId, label, tried, wayBack, worksHarder, before, ...progress },
   });

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { NERD_CODE } from '../../../../dev/miners/open/nerdGate';
 import { createControlRig, ended, stopped } from '../../../../test/support/controlRig';
 import { HOUR_MS, MINUTE_MS } from '../../time';
+import { undoOf } from '../changeLog';
 import { READING_INTERVAL_MS } from './watch';
 
 const STOCK = { frequencyMhz: 525, coreVoltageMv: 1150 };
@@ -38,6 +39,7 @@ test('reverts at the first hot reading', async () => {
   await rig.pass(ONE_READING_MS);
 
   expect(gamma.trial()).toMatchObject({ stage: 'reverted', cause: 'heat' });
+  expect(undoOf((await gamma.log())[0]!)).toBeNull();
   expect(gamma.machine.running).toMatchObject(STOCK);
 });
 
@@ -62,7 +64,7 @@ test('reverts when the pool rejects its shares', async () => {
   expect(trial()).toMatchObject({ stage: 'reverted', cause: 'errors' });
 });
 
-test.each(['bitaxe-gamma', 'avalon-nano-3s', 'braiins-mini-miner'] as const)(
+test.each(['bitaxe-gamma', 'avalon-nano-3s', 'braiins-mini-miner', 'luxos-s19'] as const)(
   'the lower hashrate of Eco is no failure on %s',
   async (model) => {
     const rig = await createControlRig();

@@ -46,7 +46,7 @@ export async function takeWayBack(
     plan(sight) {
       unsafe = unsafeKeys(trial, sight, thresholdC);
       const safe = keysOf(wayBack).filter((key) => !unsafe.includes(key));
-      return planRestore(pick(wayBack, safe), sight);
+      return planRestore(pick(wayBack, safe), sight, 'way-back');
     },
   });
   if (!written.ok && written.error.reason !== 'unchanged') return stageAfter(written.error);

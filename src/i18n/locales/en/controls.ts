@@ -103,6 +103,7 @@ export const controls = {
     'not-applied': 'The miner said yes, but nothing changed.',
     unknown:
       'It was sent once, but the miner has not confirmed it. Check before you send it again.',
+    unreadable: 'The miner said yes, but it has no way to show this, so it could not be checked.',
     refusedWith: 'The miner said: “{{words}}”',
     foundInstead: 'The miner said yes, but has this instead: {{settings}}.',
     replyLost:
@@ -145,7 +146,14 @@ export const controls = {
     emptyTitle: 'No changes yet',
     emptyBody: 'Whatever you send to this miner from this phone is listed here, with its outcome.',
     failed: 'The change log could not be read',
-    kind: { settings: 'Settings', pools: 'Pools', restart: 'Restart', identify: 'Identify' },
+    kind: {
+      settings: 'Settings',
+      trial: 'Preset trial',
+      'way-back': 'Trial undone',
+      pools: 'Pools',
+      restart: 'Restart',
+      identify: 'Identify',
+    },
     undo: 'Undo',
     undoOf: 'Undo the change of {{time}}',
   },
@@ -173,7 +181,7 @@ export const controls = {
     checking: 'Checking each miner',
     ready_one: '{{count}} of {{total}} will be changed',
     ready_other: '{{count}} of {{total}} will be changed',
-    progress: '{{finished}} of {{total}} finished',
+    progress: '{{finished}} of {{total}} sent',
     skipped: 'Skipped',
     sending: 'Sending',
     finish: 'Finish on its own',

@@ -10,6 +10,7 @@ export const pools = {
   tls: 'TLS',
   add: 'Add pool',
   editTitle: 'Pool {{number}}',
+  edit: 'Edit pool {{number}}',
   remove: 'Remove pool',
   review: 'Review pools',
   useSaved: 'Use the pools saved on this phone',

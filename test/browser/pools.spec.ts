@@ -1,0 +1,64 @@
+import { button, confirm, drag, expectOutcome } from './changeSheet';
+import { expect, test } from './fixtures';
+
+test.beforeEach(({ app }) => app.open('/dashboard'));
+
+test('acceptance 9: a pool URL without a port shows an inline error and cannot be saved', async ({
+  page,
+  app,
+}) => {
+  const [gamma] = await app.addMiners('bitaxe-gamma');
+  await app.open(`/miners/${gamma!.id}/pools`);
+  await button(page, /solo.pool.example.*In use/).click();
+
+  await page.getByLabel('Pool URL').fill('stratum+tcp://pool.example');
+
+  await expect(page.getByText('Add the pool’s port, as in :3333')).toBeVisible();
+  await expect(button(page, 'Save')).toBeDisabled();
+  await page.getByLabel('Pool URL').fill('stratum+tcp://pool.example:3333');
+  await expect(button(page, 'Save')).toBeEnabled();
+});
+
+test('pools are reordered by dragging, and each keeps its password', async ({ page, app }) => {
+  const [s19] = await app.addMiners('antminer-s19');
+  const before = structuredClone(s19!.machine.pools);
+  await app.open(`/miners/${s19!.id}/pools`);
+
+  await drag(page, page.getByRole('img', { name: 'Drag pool 1' }), { y: 160 });
+  await button(page, 'Review pools').click();
+  await confirm(page);
+
+  await expectOutcome(page, 'Applied');
+  expect(s19!.machine.pools).toEqual(before.toReversed());
+});
+
+test('a pool that moves up on a miner that hides passwords asks for its own', async ({
+  page,
+  app,
+  world,
+}) => {
+  const [nerd] = await app.addMiners('nerdqaxe-plusplus');
+  const backup = { ...nerd!.machine.pools[1] };
+  await app.open(`/miners/${nerd!.id}/pools`);
+
+  await button(page, /solo.pool.example/).click();
+  await button(page, 'Remove pool').click();
+  await expect(button(page, 'Review pools')).toBeDisabled();
+  await button(page, /Needs its password/).click();
+  await page.getByLabel('Password').fill('d=1000');
+  await button(page, 'Save').click();
+
+  await button(page, 'Add pool').click();
+  await page.getByLabel('Pool URL').fill(' Stratum+SSL://new.example:4443 ');
+  await page.getByLabel('Worker').fill('wallet.desk');
+  await button(page, 'Save').click();
+  await button(page, 'Review pools').click();
+  await confirm(page);
+
+  await expectOutcome(page, 'Applied');
+  expect(nerd!.machine.pools).toEqual([
+    { ...backup, password: 'd=1000' },
+    { url: 'stratum+ssl://new.example:4443', worker: 'wallet.desk', password: 'x' },
+  ]);
+  expect([...world.secrets.entries.values()]).toContain('d=1000');
+});
