@@ -71,7 +71,11 @@ function restReads(machine: Machine, state: { otherGroups: unknown[] }): Routes 
       return reply({ mode_state: { powertargetmodestate: { current_target: { watt } } } });
     },
     'GET configuration/constraints'() {
-      const limits = { min: { watt: POWER_RANGE_W.min }, max: { watt: POWER_RANGE_W.max } };
+      const limits = {
+        min: { watt: POWER_RANGE_W.min },
+        max: { watt: POWER_RANGE_W.max },
+        default: { watt: machine.rating.powerW },
+      };
       return reply({ tuner_constraints: { power_target: limits } });
     },
   };

@@ -36,7 +36,7 @@ function capabilitiesOf({ algorithm, hasJsonConfig }: ReturnType<typeof hardware
 
 async function read(link: MinerLink) {
   const { build, measures, details } = await readFigures(link);
-  const system = link.login && (await readSystemInfo(link));
+  const system = link.login && (await unlessClosed(readSystemInfo(link)));
   const model = build?.model ?? system?.model ?? LABEL;
   const hardware = hardwareOf(model);
   // Only the configuration tells sleep from a fault, and some builds hash on though it says sleep.
