@@ -225,9 +225,12 @@ describe('retention', () => {
     expect([await rowCount('samples'), await rowCount('rollUps')]).toEqual([0, 0]);
   });
 
-  it("deletes what is older than the user's own limit", async () => {
-    const { poll, prune, means } = await setUp();
+  it('deletes at once what is older than a limit that the user sets', async () => {
+    const { poll, prune, restart, means } = await setUp();
+    await prune(null);
     await poll(60, { a: { hashrateThs: 1 } }, DAY_MS);
+    restart();
+    await prune(null);
     await prune(30);
     await prune(null);
     expect(await means('a', '1y')).toHaveLength(31);

@@ -27,7 +27,7 @@ export function createHistory({ db, clock }: { db: Database; clock: Clock }): Hi
   let rolledUpAt = -Infinity;
   let runStartedAt = Infinity;
   let prunedMs = clock.elapsedMs();
-  let capMs = Infinity;
+  let knownCapMs: number | undefined;
 
   return {
     async record(trx, entries, retentionDays) {
@@ -47,12 +47,15 @@ export function createHistory({ db, clock }: { db: Database; clock: Clock }): Hi
       await trx.deleteFrom('samples').where('subject', '=', minerId).execute();
       await trx.deleteFrom('rollUps').where('subject', '=', minerId).execute();
     },
-    read: (query) => readSeries(db, query, clock.now(), capMs),
+    read: (query) => readSeries(db, query, clock.now(), knownCapMs ?? Infinity),
     async prune(capDays) {
-      capMs = (capDays ?? Infinity) * DAY_MS;
+      const capMs = (capDays ?? Infinity) * DAY_MS;
+      const capIsNew = capMs < (knownCapMs ?? capMs);
       const ranMs = clock.elapsedMs() - prunedMs;
+      knownCapMs = capMs;
       prunedMs += ranMs;
-      await db.transaction().execute((trx) => pruneExpired(trx, clock.now(), ranMs, capMs));
+      const occasion = { now: clock.now(), ranMs, capMs, capIsNew };
+      await db.transaction().execute((trx) => pruneExpired(trx, occasion));
     },
   };
 }

@@ -23,9 +23,18 @@ async function advanceTrustedTime(trx: Database, now: number, ranMs: number) {
   return next.trustedAt;
 }
 
-/** `ranMs` is how long the host has run since it last pruned. */
-export async function pruneExpired(trx: Database, now: number, ranMs: number, capMs: number) {
+interface Occasion {
+  now: number;
+  /** How long the host has run since it last pruned. */
+  ranMs: number;
+  capMs: number;
+  /** The user has just asked for older history to go, which waits for no proof of the clock. */
+  capIsNew: boolean;
+}
+
+export async function pruneExpired(trx: Database, { now, ranMs, capMs, capIsNew }: Occasion) {
   const trustedAt = await advanceTrustedTime(trx, now, ranMs);
+  const cappedAt = (capIsNew ? now : trustedAt) - capMs;
   await trx
     .deleteFrom('samples')
     .where('takenAt', '<', trustedAt - SAMPLES_KEPT_MS)
@@ -33,7 +42,7 @@ export async function pruneExpired(trx: Database, now: number, ranMs: number, ca
     .execute();
   for (const level of ROLLED_UP_LEVELS) {
     const { spanMs, stepMs } = LEVELS[level];
-    const firstAt = trustedAt - Math.min(spanMs, capMs + stepMs);
+    const firstAt = Math.max(trustedAt - spanMs, cappedAt - stepMs);
     await trx
       .deleteFrom('rollUps')
       .where('level', '=', level)
