@@ -2,7 +2,7 @@
 import { efficiencyOf } from '@pitlamp/core/firmware/report';
 import { LEVELS } from '@pitlamp/core/history/levels';
 import type { HistoryEntry } from '@pitlamp/core/history/sample';
-import { DAY_MS } from '@pitlamp/core/time';
+import { DAY_MS, MINUTE_MS } from '@pitlamp/core/time';
 
 /** Oldest first: just enough rounds to put `perBucket` readings in each bucket of each range. */
 export function pastTimes(untilAt: number, days: number, perBucket: number) {
@@ -26,10 +26,14 @@ export function pastEntry(
 ) {
   const { reading } = usual;
   const noise = (size: number) => (2 * random() - 1) * size;
-  const daily = Math.sin((2 * Math.PI * takenAt) / DAY_MS);
-  const heat = 0.04 * daily + noise(0.01) + extraHeat;
-  const hashrateThs = scaled(reading.hashrateThs, noise(0.03) - 0.01 * daily);
-  const powerW = scaled(reading.powerW, 0.02 * daily + noise(0.005));
+  const wave = (periodMs: number) => Math.sin((2 * Math.PI * takenAt) / periodMs);
+  const warmth = wave(DAY_MS) / 2 + wave(11 * DAY_MS);
+  const heat = 0.04 * warmth + noise(0.005) + extraHeat;
+  const hashrateThs = scaled(
+    reading.hashrateThs,
+    0.008 * wave(47 * MINUTE_MS) - 0.03 * warmth + noise(0.003)
+  );
+  const powerW = scaled(reading.powerW, 0.02 * warmth + noise(0.002));
   return {
     ...usual,
     reading: {

@@ -48,7 +48,7 @@ test("History shows a miner's true readings in local time, and exports them", as
   await expect(rows.first()).toContainText(localTime);
   await expectFigures(page, { Average: `${(1 + 0.9 / lines.length).toFixed(2)} TH/s` });
 
-  await choose(page, 'Chip temperature');
+  await choose(page, 'Chip temp');
   await expectFigures(page, { Average: '58°C' });
 });
 
@@ -79,7 +79,7 @@ test('the fleet adds up by algorithm, and a missing sensor has no line', async (
 
   await app.open(`/history?minerId=${ultra.id}`);
   await expectFigures(page, { Average: '500 GH/s' });
-  await choose(page, 'VR temperature');
+  await choose(page, 'VR temp');
   await expect(page.getByText('No readings in this range')).toBeVisible();
 });
 
@@ -97,7 +97,7 @@ test('a month of history needs Premium, and shows a short heat spike', async ({
   await expect(page.getByRole('heading', { name: 'Upgrade' })).toBeVisible();
   await app.setTier('premium');
   await page.getByRole('button', { name: 'Back' }).click();
-  await choose(page, 'Chip temperature');
+  await choose(page, 'Chip temp');
   await page.getByRole('button', { name: 'Show full screen' }).click();
 
   const fullScreen = page.getByRole('dialog');

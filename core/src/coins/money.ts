@@ -10,9 +10,9 @@ export function createMoney(locale: string, wanted: string, rates: readonly FxRa
   const currency = rate?.currency ?? 'USD';
   const style = (digits: Intl.NumberFormatOptions) =>
     new Intl.NumberFormat(locale, { style: 'currency', currency, ...digits });
-  // A coin can be worth far less than a cent, or than one yen.
-  const small = style({ minimumSignificantDigits: 4, maximumSignificantDigits: 4 });
-  const usual = style({});
+  // A coin can be worth far less than a cent.
+  const small = style({ minimumSignificantDigits: 2, maximumSignificantDigits: 4 });
+  const usual = style({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
   const large = style({ minimumFractionDigits: 0, maximumFractionDigits: 0 });
   const coins = new Intl.NumberFormat(locale, { maximumSignificantDigits: 7 });
 
@@ -21,7 +21,7 @@ export function createMoney(locale: string, wanted: string, rates: readonly FxRa
     rateFetchedAt: rate?.fetchedAt ?? null,
     fromUsd(usd: number) {
       const amount = usd * (rate?.perUsd ?? 1);
-      if (amount < 100) return small.format(amount);
+      if (amount < 1) return small.format(amount);
       return (amount < 1000 ? usual : large).format(amount);
     },
     inCoins: (amount: number, symbol: string) => `${coins.format(amount)} ${symbol}`,

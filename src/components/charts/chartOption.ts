@@ -48,7 +48,7 @@ function seriesOf(stops: Stop[], color: string): LineSeriesOption[] {
   return [
     { ...line(({ min }) => min), stack: 'band' },
     {
-      ...line(({ min, max }) => max - min),
+      ...line(({ min, max }) => max - min, 2),
       stack: 'band',
       stackStrategy: 'all',
       areaStyle: { color, opacity: 0.15 },
@@ -57,7 +57,7 @@ function seriesOf(stops: Stop[], color: string): LineSeriesOption[] {
     },
     {
       ...line(({ mean }) => mean, 5),
-      lineStyle: { width: 2, cap: 'round' },
+      lineStyle: { width: 1.5, cap: 'round' },
       areaStyle: { opacity: 1, color: { type: 'linear', x: 0, y: 0, x2: 0, y2: 1, colorStops } },
     },
   ];

@@ -35,7 +35,7 @@ export function QueryControls({ query, algorithms, onChange }: Props) {
       <Chips
         label={t('history.metric')}
         value={query.metric}
-        options={METRICS.map((value) => ({ value, label: t(`history.metrics.${value}`) }))}
+        options={METRICS.map((value) => ({ value, label: t(`history.shortMetrics.${value}`) }))}
         onChange={(metric) => onChange({ metric })}
       />
       {algorithms.length > 1 && goesByAlgorithm(query.metric) && (

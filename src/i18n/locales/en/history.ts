@@ -12,6 +12,13 @@ export const history = {
     powerW: 'Power',
     efficiencyJth: 'Efficiency',
   },
+  shortMetrics: {
+    hashrateThs: 'Hashrate',
+    chipTempC: 'Chip temp',
+    vrTempC: 'VR temp',
+    powerW: 'Power',
+    efficiencyJth: 'Efficiency',
+  },
   fleetMetrics: {
     hashrateThs: 'Total hashrate',
     chipTempC: 'Hottest chip',

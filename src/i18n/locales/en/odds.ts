@@ -3,7 +3,7 @@ export const odds = {
   coin: 'Coin',
   hashrate: 'Hashrate',
   unit: 'Unit',
-  fleetTotal: 'The total of your {{algorithm}} miners. Change it to try another.',
+  fleetTotal: 'The total of your {{algorithm}} miners.',
   noFleetTotal: 'No {{algorithm}} miner of yours is hashing. Enter a hashrate.',
   useFleetTotal: 'Use my {{hashrate}}',
   problems: {
