@@ -21,7 +21,9 @@ type Awaitable<T> = T | Promise<T>;
 /** Adds routes whose handlers all get the same kind of `caller`. */
 export type Routes<Caller> = <C extends Contract>(
   contract: C,
-  handler: (request: Received<C> & { caller: Caller; http: Context }) => Awaitable<Reply<C>>
+  handler: (
+    request: Received<C> & { caller: Caller; http: Context }
+  ) => Awaitable<Reply<C> | Response>
 ) => void;
 
 type Env = { Variables: { caller: unknown } };
@@ -106,6 +108,8 @@ export function createApi({ title, version, maxBodyBytes, onFault, onRefusal }: 
           caller: hasInput ? http.get('caller') : await identify(http),
           http,
         } as never);
+        // A busy route may answer with a reply that it has serialised beforehand.
+        if (reply instanceof Response) return reply;
         return contract.reply ? http.json(reply) : http.body(null, 204);
       }
       app.openapi({ ...describe(contract), security, middleware }, answer as never);
