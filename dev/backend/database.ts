@@ -45,9 +45,9 @@ async function createOn(server: string, name: string) {
 
 /** A fresh database, or the one of that name if it exists. Its error says how to set up. */
 export async function createDatabase(name = `pitlamp_test_${randomBytes(6).toString('hex')}`) {
-  const { DATABASE_URL } = process.env;
+  const namedServer = process.env.DATABASE_URL;
   const failures: unknown[] = [];
-  for (const server of DATABASE_URL ? [DATABASE_URL] : localServers()) {
+  for (const server of namedServer ? [namedServer] : localServers()) {
     try {
       return await createOn(server, name);
     } catch (error) {

@@ -2,15 +2,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { ok } from '@pitlamp/core/result';
-import { startBackend } from '@pitlamp/server/backend';
+import { startBackend, type Backend } from '@pitlamp/server/backend';
 import { createLog } from '@pitlamp/server/log';
+import type { ReceiptVerifier } from '@pitlamp/server/purchases/purchase';
 import { sql } from 'kysely';
 
 import { startSurroundings } from '../../dev/backend/surroundings';
 import { createManualClock } from './clock';
 
 /** A store that sells the lifetime plan for any token. */
-const generousStore = {
+const generousStore: ReceiptVerifier = {
   store: 'generous',
   verify: async ({ store, token }) =>
     ok({
@@ -22,7 +23,14 @@ const generousStore = {
     }),
 };
 
-export async function requestAt(url, method, path, { token, body, headers } = {}) {
+interface Options {
+  token?: string;
+  body?: unknown;
+  headers?: Record<string, string>;
+}
+
+export async function requestAt(url: string, method: string, path: string, options: Options = {}) {
+  const { token, body, headers } = options;
   const response = await fetch(url + path, {
     method,
     headers: {
@@ -45,7 +53,7 @@ export async function startTestBackend({
   const { environment, settings, mailbox, gateway, close } = await startSurroundings(env);
   const logLines: string[] = [];
   const log = createLog('debug', { write: (line) => void logLines.push(line) });
-  const running = new Set();
+  const running = new Set<Backend>();
 
   /** Starts a copy on the same database. */
   async function startCopy(port = 0) {
@@ -57,7 +65,8 @@ export async function startTestBackend({
 
   let main = await startCopy();
   const { url } = main;
-  const request = (method, path, options) => requestAt(url, method, path, options);
+  const request = (method: string, path: string, options?: Options) =>
+    requestAt(url, method, path, options);
 
   async function signIn(email = `${randomUUID()}@example.com`) {
     await request('POST', '/auth/code', { body: { email } });
@@ -78,20 +87,20 @@ export async function startTestBackend({
     get db() {
       return main.db;
     },
-    runJob: (name) => main.runJob(name),
+    runJob: (name: string) => main.runJob(name),
     request,
     startCopy,
     /** Every row of every table, as text. */
     async dump() {
       const tables = await main.db.introspection.getTables();
       const selects = tables.map(
-        ({ schema, name }) => sql`select t::text from ${sql.id(schema, name)} t`
+        ({ schema, name }) => sql`select t::text from ${sql.table(`${schema}.${name}`)} t`
       );
       const { rows } = await sql.join(selects, sql` union all `).execute(main.db.withoutPlugins());
       return JSON.stringify(rows);
     },
     signIn,
-    async signInPremium(email) {
+    async signInPremium(email?: string) {
       const user = await signIn(email);
       const body = { store: 'generous', productId: 'any', token: randomUUID() };
       await request('POST', '/receipts', { token: user.token, body });
