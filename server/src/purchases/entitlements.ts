@@ -11,12 +11,14 @@ import { grantOf, type Purchase } from './purchase';
 
 type Row = Nullable<Pick<Purchase, 'environment' | 'term' | 'renewal'>>;
 
-/** Every phone asks this, so it is one prepared statement from the token to the purchases. */
-const BY_TOKEN = {
-  name: 'purchases-by-token',
-  text: `select environment, term, renewal
-         from sessions left join standing_purchases using (account_id)
-         where token_hash = $1 and expires_at > $2`,
+/** The inner select hides the array's length, so PostgreSQL plans the statement once. */
+const BY_TOKENS = {
+  name: 'purchases-by-tokens',
+  text: `select position - 1 as position, environment, term, renewal
+         from unnest((select $1::bytea[])) with ordinality as asked (token_hash, position)
+         join sessions using (token_hash)
+         left join standing_purchases using (account_id)
+         where expires_at > $2`,
 };
 
 export function createEntitlements({ db, pool, clock, settings }: Context) {
@@ -44,11 +46,13 @@ export function createEntitlements({ db, pool, clock, settings }: Context) {
     accepts,
     ofAccount: (accountId: string) => read({ accountId }),
     ofPurchase: (purchase: Purchase) => read(identityOf(purchase)),
-    /** `null` if the token belongs to no session. */
-    async ofToken(token: string) {
-      const values = [hashToken(token), clock.now()];
-      const { rows } = await pool.query<Row>({ ...BY_TOKEN, values });
-      return rows.length > 0 ? judge(rows) : null;
+    /** In the order asked, with `null` for a token that belongs to no session. */
+    async ofTokens(tokens: string[]) {
+      const values = [tokens.map(hashToken), clock.now()];
+      const { rows } = await pool.query<Row & { position: number }>({ ...BY_TOKENS, values });
+      const byToken = tokens.map((): Row[] => []);
+      for (const row of rows) byToken[row.position]?.push(row);
+      return byToken.map((own) => (own.length > 0 ? judge(own) : null));
     },
   };
 }

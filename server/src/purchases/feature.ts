@@ -1,6 +1,7 @@
 /** Receipts and the Entitlement, for each store that the settings name. */
 import { accountApi } from '@pitlamp/core/contracts/account';
 
+import { batched } from '../batched';
 import type { Feature } from '../context';
 import { createAppStore } from './apple/appStore';
 import { addNotificationRoute } from './apple/notifications';
@@ -19,7 +20,8 @@ export const purchases =
 
     addReceiptRoute(api, context, stores);
     if (apple) addNotificationRoute(api, context, apple);
-    const entitled = api.guarded(createEntitlements(context).ofToken);
+    // Every phone asks this, so one statement both checks the tokens and reads their purchases.
+    const entitled = api.guarded(batched(createEntitlements(context).ofTokens));
     entitled(accountApi.entitlement, ({ caller: entitlement }) => entitlement);
 
     return { jobs: google ? playJobs(context, google) : [] };

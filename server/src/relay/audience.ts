@@ -30,5 +30,3 @@ export async function readAudience({ db, settings }: Context, accountId: string)
 
   return { email, delivery, devices, pushAvailable, mailsInstead, recipients, channels };
 }
-
-export type Audience = Awaited<ReturnType<typeof readAudience>>;
