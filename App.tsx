@@ -1,5 +1,6 @@
 /** The app's providers and navigator, around the services that an entry point hands in. */
 import './global.css';
+import '@/i18n/locale';
 
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';

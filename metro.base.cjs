@@ -6,6 +6,10 @@ const path = require('node:path');
 module.exports = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // A module runs at its first use, so that the first screen waits only for its own code.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   // expo-sqlite is WebAssembly in a browser.
   config.resolver.assetExts.push('wasm');
   return withNativeWind(config, {

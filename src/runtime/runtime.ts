@@ -13,11 +13,14 @@ import { createNotifier } from '@/runtime/notifications';
 import { currentPolicy, followPolicy } from '@/runtime/policy';
 import { createWidgetFeed } from '@/runtime/widget';
 import type { Services } from '@/services/services';
-import { storesLoaded } from '@/store/persisted';
+import { useAccount } from '@/store/account';
+import { useCoins } from '@/store/coins';
+import { useHub } from '@/store/hub';
 import { usePreferences } from '@/store/preferences';
 
-async function loadChoices() {
-  await storesLoaded();
+async function loadStores() {
+  const stores = [usePreferences, useAccount, useCoins, useHub];
+  await Promise.all(stores.map(async ({ persist }) => persist.rehydrate()));
   usePreferences.subscribe(({ language, temperatureUnit }, before) => {
     if (language === before.language && temperatureUnit === before.temperatureUnit) return;
     void applyLocale(language, temperatureUnit);
@@ -28,7 +31,7 @@ async function loadChoices() {
 
 async function createRuntime(services: Services) {
   const { clock, network, newId, transport, secureStorage: secrets } = services;
-  const [db] = await Promise.all([services.openSql().then(openDatabase), loadChoices()]);
+  const [db] = await Promise.all([services.openSql().then(openDatabase), loadStores()]);
   const client = createMinerClient({ transport, clock, drivers: DRIVERS });
   const account = createAccount(services);
   const notifier = createNotifier(services);

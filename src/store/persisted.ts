@@ -16,11 +16,12 @@ const storage: StateStorage = {
     ),
 };
 
-const loads: Promise<void>[] = [];
-
-/** Holds plain data. Its actions are functions beside it that call `setState`. */
-export function createPersistedStore<State extends object>(name: string, initial: State) {
-  const store = create<State>()(
+/**
+ * Holds plain data. Its actions are functions beside it that call `setState`. The runtime loads
+ * the saved state before anything reads it.
+ */
+export const createPersistedStore = <State extends object>(name: string, initial: State) =>
+  create<State>()(
     persist(() => initial, {
       name: `pitlamp.${name}`,
       version: 1,
@@ -28,9 +29,3 @@ export function createPersistedStore<State extends object>(name: string, initial
       skipHydration: true,
     })
   );
-  loads.push(Promise.resolve(store.persist.rehydrate()));
-  return store;
-}
-
-/** Resolves once every store made so far holds its saved state. */
-export const storesLoaded = () => Promise.all(loads);

@@ -25,10 +25,20 @@ const MIGRATIONS: Record<string, Migration> = {
 
 /** Runs one series of migrations. A host with tables of its own keeps them as a second series. */
 export async function migrate<T>(db: Kysely<T>, series: string, steps: Record<string, Migration>) {
+  const migrationTableName = `${series}Migrations`;
+  // The migrator reads the whole schema twice, which is too slow for every start.
+  const applied = await sql<{ name: string }>`select name from ${sql.table(migrationTableName)}`
+    .execute(db)
+    .then(
+      ({ rows }) => rows.map(({ name }) => name).sort(),
+      () => []
+    );
+  if (applied.join() === Object.keys(steps).join()) return;
+
   const { error } = await new Migrator({
     db,
     provider: { getMigrations: () => Promise.resolve(steps) },
-    migrationTableName: `${series}Migrations`,
+    migrationTableName,
     migrationLockTableName: `${series}MigrationLock`,
   }).migrateToLatest();
   if (error) throw new Error(`The ${series} tables could not be upgraded.`, { cause: error });
