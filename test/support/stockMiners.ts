@@ -32,7 +32,7 @@ export async function plugInStock<Name extends StockName>(name: Name) {
   const login = 'login' in standIn ? { ...(standIn.login as Login) } : null;
 
   const read = (options?: CallOptions) => client.read(target, { login, ...options });
-  const use = <T>(
+  const operate = <T>(
     work: (control: Required<MinerControl>, link: MinerLink) => Promise<T>,
     options?: CallOptions
   ) =>
@@ -51,14 +51,14 @@ export async function plugInStock<Name extends StockName>(name: Name) {
     sighting,
     read,
     report: async (options?: CallOptions) => valueOf(await read(options)),
-    settings: async () => valueOf(await use(({ settings }, link) => settings.read(link))),
-    pools: async () => valueOf(await use(({ pools }, link) => pools.read(link))),
-    change: (change: Settings) => use(({ settings }, link) => settings.write(link, change)),
+    settings: async () => valueOf(await operate(({ settings }, link) => settings.read(link))),
+    pools: async () => valueOf(await operate(({ pools }, link) => pools.read(link))),
+    change: (change: Settings) => operate(({ settings }, link) => settings.write(link, change)),
     savePools: (list: Omit<PoolWrite, 'fromSlot'>[], options?: CallOptions) => {
       const writes = list.map((pool) => ({ ...pool, fromSlot: null }));
-      return use(({ pools }, link) => pools.write(link, writes), options);
+      return operate(({ pools }, link) => pools.write(link, writes), options);
     },
-    restart: () => use(({ restart }, link) => restart(link)),
-    identify: () => use(({ identify }, link) => identify(link)),
+    restart: () => operate(({ restart }, link) => restart(link)),
+    identify: () => operate(({ identify }, link) => identify(link)),
   };
 }

@@ -52,7 +52,7 @@ const contentsSchema = z.object({
 });
 export type Backup = z.infer<typeof contentsSchema>;
 
-export type BackupProblem =
+type BackupProblem =
   | { reason: 'too-large' | 'not-a-backup' | 'cut-short' | 'newer-version' }
   /** `where` is the path of the first wrong value, such as `miners[2].port`. */
   | { reason: 'damaged'; where: string };

@@ -30,7 +30,9 @@ export function RestoreReview({ backup, onRestored, onCancel }: Props) {
   return (
     <Screen
       title={t('backup.open.title')}
-      subtitle={t('backup.preview.madeOn', { date: format.date(parseISO(backup.createdAt)) })}
+      subtitle={t('backup.preview.madeOn', {
+        date: format.date(parseISO(backup.createdAt).getTime()),
+      })}
       footer={
         <>
           {error && (

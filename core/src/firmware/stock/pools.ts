@@ -4,7 +4,7 @@ import { MinerError } from '../failure';
 import { amount, fields, list, text, total } from '../fields';
 import type { Details } from '../report';
 
-export interface LivePool extends MinerPool {
+interface LivePool extends MinerPool {
   isDown: boolean;
   accepted: number | null;
   rejected: number | null;

@@ -1,6 +1,5 @@
 /** The configuration of an S19 or later, which is read and written whole. */
 import type { MinerLink } from '../../driver';
-import { MinerError } from '../../failure';
 import { fields, number, parseJson, type Fields } from '../../fields';
 import { refusal } from '../refusal';
 import { secretsIn } from '../web/api';

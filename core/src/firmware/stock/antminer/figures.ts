@@ -13,7 +13,7 @@ import { askScript, readScriptChains, readScriptPools } from '../web/cgi';
 import { stockBuild } from './build';
 import { hardwareOf } from './models';
 
-export interface Figures {
+interface Figures {
   build: { model: string; firmwareVersion: string | null } | null;
   measures: Partial<Measures>;
   details: Partial<Details>;

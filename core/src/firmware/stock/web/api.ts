@@ -9,7 +9,7 @@ export type Send = MinerLink['http'];
 
 const SECRET_KEYS = ['user', 'pass', 'password'];
 
-export const isOk = ({ status }: HttpReply) => status >= 200 && status < 300;
+const isOk = ({ status }: HttpReply) => status >= 200 && status < 300;
 
 export function bodyOf(reply: HttpReply) {
   if (!isOk(reply)) throw new MinerError('http-status', String(reply.status));
