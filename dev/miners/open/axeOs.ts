@@ -25,9 +25,9 @@ const isWellFormed = (body: Fields) =>
 
 function obeySettings(machine: Machine, minor: number, body: Fields) {
   /** Older releases read anything but a number as 0. */
-  function take(key: string, use: (value: number) => void) {
+  function take(key: string, store: (value: number) => void) {
     const value = body[key];
-    if (value !== undefined) use(typeof value === 'number' ? value : 0);
+    if (value !== undefined) store(typeof value === 'number' ? value : 0);
   }
   const liveFrom = (release: number) => (minor >= release ? 'live' : 'after-restart');
   take('frequency', (frequencyMhz) => machine.configure({ frequencyMhz }, liveFrom(6)));

@@ -46,8 +46,8 @@ function nerdInfo(machine: Machine, board: NerdBoard, release: number) {
 }
 
 function obeySettings(machine: Machine, release: number, body: Fields) {
-  function take(key: string, use: (value: number) => void) {
-    if (Number.isInteger(body[key])) use(Number(body[key]));
+  function take(key: string, store: (value: number) => void) {
+    if (Number.isInteger(body[key])) store(Number(body[key]));
   }
   const capped = (value: number, max: number) => (release >= 34 ? Math.min(value, max) : value);
   const setFanMode = (mode: number) => {

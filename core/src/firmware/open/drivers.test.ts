@@ -2,9 +2,11 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { OPEN_STAND_INS } from '../../../../dev/miners/open/standIns';
+import { DRIVERS } from '../drivers';
 import { MinerError } from '../failure';
 import { reportSchema } from '../report';
-import { OPEN_DRIVERS } from './drivers';
+
+const OPEN_DRIVERS = DRIVERS.filter(({ kind }) => kind === 'open-firmware');
 
 const linkTo = (standIn, spoil = (body) => body) => ({
   memory: new Map(),
