@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { newMinerForm } from '@pitlamp/core/discovery/forms';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useEnrol } from '@/hooks/useEnrol';
@@ -19,6 +19,17 @@ export function useManualForm() {
     defaultValues: { address: '', port: '', name: '' },
   });
 
+  // A form that is discarded while its miner is being asked must not add that miner after all.
+  const probing = useRef<AbortController>(null);
+  useEffect(() => () => probing.current?.abort(), []);
+
+  async function submit() {
+    if (isPending) return;
+    probing.current = new AbortController();
+    const { signal } = probing.current;
+    await handleSubmit((enrolment) => add({ ...enrolment, signal }))();
+  }
+
   // In an effect, so that the question about unsaved text has been lifted by then.
   useEffect(() => {
     if (!added) return;
@@ -30,6 +41,6 @@ export function useManualForm() {
     control,
     enrolling,
     isUnsaved: formState.isDirty && !added,
-    submit: () => isPending || handleSubmit((enrolment) => add(enrolment))(),
+    submit,
   };
 }

@@ -12,7 +12,7 @@ async function setUp() {
   const { client } = network;
   const { engine: fleet, secrets, state } = await createEngineRig({ client }, network);
   const parts = { client, fleet, secrets, maxMiners: 3 };
-  const add = (host) => enrol(parts, { where: at(host) });
+  const add = (host, signal) => enrol(parts, { where: at(host), signal });
   return {
     ...network,
     secrets,
@@ -54,6 +54,14 @@ test('a full fleet asks the miner nothing', async () => {
   const { host } = await plug('elphapex-dg-home');
   expect((await add(host)).error.reason).toBe('limit-reached');
   expect(requests.filter((request) => request.host === host)).toEqual([]);
+});
+
+test('a miner whose probe is cancelled is not added', async () => {
+  const { plug, add, hosts } = await setUp();
+  const cancel = new AbortController();
+  const adding = add((await plug('bitaxe-gamma')).host, cancel.signal);
+  cancel.abort();
+  expect([(await adding).error.reason, hosts()]).toEqual(['cancelled', []]);
 });
 
 test('a new address is saved only if the same machine answers there', async () => {

@@ -31,6 +31,13 @@ export function ManualPane({ control, enrolling, submit, isDenied }: Props) {
         label={t('addMiner.address')}
         hint={t('addMiner.manual.addressHint')}
       />
+      {failure && (
+        <Banner
+          tone="danger"
+          title={enrolFailureText(failure)}
+          body={isSilent ? t('addMiner.manual.checkAddress') : undefined}
+        />
+      )}
       <FormField {...field} name="port" inputMode="numeric" label={t('addMiner.manual.port')} />
       <FormField
         {...field}
@@ -39,13 +46,6 @@ export function ManualPane({ control, enrolling, submit, isDenied }: Props) {
         label={t('addMiner.manual.name')}
         hint={t('addMiner.manual.nameHint')}
       />
-      {failure && (
-        <Banner
-          tone="danger"
-          title={enrolFailureText(failure)}
-          body={isSilent ? t('addMiner.manual.checkAddress') : undefined}
-        />
-      )}
       <Button
         label={isPending ? t('addMiner.manual.checking') : t('common.save')}
         busy={isPending}

@@ -14,9 +14,9 @@ import { useFleet } from '@/hooks/useFleet';
 import { useLocalNetwork } from '@/hooks/useLocalNetwork';
 import { useManualForm } from '@/hooks/useManualForm';
 import { usePalette } from '@/hooks/useTheme';
-import type { ScreenProps } from '@/types/navigation';
+import type { AddMinerRoutes, ScreenProps } from '@/types/navigation';
 
-const Tab = createBottomTabNavigator<{ Scan: undefined; Manual: undefined }>();
+const Tab = createBottomTabNavigator<AddMinerRoutes>();
 
 /** The screen's frame already keeps clear of the system's bars. */
 const NO_INSETS = { bottom: 0, left: 0, right: 0 };
@@ -62,7 +62,7 @@ export function AddMinerScreen({ navigation }: ScreenProps<'AddMiner'>) {
           tabBarActiveTintColor: text,
           tabBarInactiveTintColor: muted,
           tabBarLabelPosition: 'beside-icon',
-          tabBarLabelStyle: { fontSize: 16 },
+          tabBarLabelStyle: { fontFamily: 'System', fontSize: 16 },
         }}
       >
         <Tab.Screen name="Scan" options={tabOptions(t('addMiner.scan.tab'), 'radio')}>

@@ -3,8 +3,8 @@ export const addMiner = {
   added: '{{name}} was added',
   name: 'Name',
   address: 'IP address or hostname',
-  room_one: 'Your plan has room for {{count}} more miner.',
-  room_other: 'Your plan has room for {{count}} more miners.',
+  room_one: 'Room for {{count}} more miner',
+  room_other: 'Room for {{count}} more miners',
   denied: {
     title: 'Local network access is off',
     body: 'Pitlamp cannot reach your miners without it. Turn on Local Network for Pitlamp in Settings.',
