@@ -6,7 +6,7 @@ import type { Context, Feature } from '../context';
 import { refreshCoins } from './refresh';
 import { listCoins, listRates } from './store';
 
-const CACHE_CONTROL = 'public, max-age=60';
+const HEADERS = { 'Content-Type': 'application/json', 'Cache-Control': 'public, max-age=60' };
 /** How soon a copy of the backend sees what another copy's job has stored. */
 const REMEMBER_MS = 10 * SECOND_MS;
 
@@ -29,15 +29,14 @@ function remember<T>(clock: Context['clock'], query: () => Promise<T>) {
 export const coins: Feature = (api, context) => {
   const { db, clock } = context;
   const lists = remember(clock, async () => ({
-    listCoins: await listCoins(db),
-    listRates: await listRates(db),
+    listCoins: JSON.stringify(await listCoins(db)),
+    listRates: JSON.stringify(await listRates(db)),
   }));
 
   for (const name of ['listCoins', 'listRates'] as const) {
-    api.open(coinsApi[name], async ({ http }) => {
-      const list = (await lists.get())[name];
-      http.header('Cache-Control', CACHE_CONTROL);
-      return list;
+    api.open(coinsApi[name], async () => {
+      const json = (await lists.get())[name];
+      return new Response(json, { headers: HEADERS });
     });
   }
 
