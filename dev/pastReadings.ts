@@ -31,7 +31,7 @@ export function pastEntry(
   const heat = 0.04 * warmth + noise(0.005) + extraHeat;
   const hashrateThs = scaled(
     reading.hashrateThs,
-    0.008 * wave(47 * MINUTE_MS) - 0.03 * warmth + noise(0.003)
+    0.004 * wave(170 * MINUTE_MS) - 0.03 * warmth + noise(0.003)
   );
   const powerW = scaled(reading.powerW, 0.02 * warmth + noise(0.002));
   return {

@@ -28,8 +28,6 @@ export function createMoney(locale: string, wanted: string, rates: readonly FxRa
   };
 }
 
-export type Money = ReturnType<typeof createMoney>;
-
 /** Offered even before the backend has listed its rates. */
 const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CHF', 'CAD', 'AUD', 'BRL', 'MXN', 'JPY', 'INR'];
 

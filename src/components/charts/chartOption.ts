@@ -85,7 +85,7 @@ export function chartOption({ runs, x, y, describe }: Plot, palette: Palette): C
       axisTick: { show: false },
       splitLine: { show: false },
       axisLabel: { ...labels, formatter: (at: number) => x.label(at) },
-    } as ChartOption['xAxis'],
+    },
     yAxis: {
       type: 'value',
       scale: true,
