@@ -3,7 +3,7 @@ import type { Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { usePalette, useThemeName } from '@/hooks/useTheme';
+import { useThemeName } from '@/hooks/useTheme';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -16,7 +16,6 @@ export interface FieldProps extends TextInputProps {
 
 /** An input with no visible label, for a place that makes its purpose plain. */
 export function Input({ label, error, ...props }: Omit<FieldProps, 'hint' | 'unit'>) {
-  const palette = usePalette();
   return (
     <TextInput
       aria-label={label}
@@ -24,8 +23,7 @@ export function Input({ label, error, ...props }: Omit<FieldProps, 'hint' | 'uni
       autoCapitalize="none"
       autoCorrect={false}
       keyboardAppearance={useThemeName() === 'light' ? 'light' : 'dark'}
-      placeholderTextColor={palette.muted}
-      className={`min-h-11 min-w-0 flex-1 rounded-lg border bg-card px-3 py-2 text-[16px] text-text ${error ? 'border-danger' : 'border-border'}`}
+      className={`min-h-11 min-w-0 flex-1 rounded-lg border bg-card px-3 py-2 text-[16px] text-text placeholder:text-muted ${error ? 'border-danger' : 'border-border'}`}
       {...props}
     />
   );

@@ -62,6 +62,8 @@ export function ReorderList<Item>({ items, keyOf, nameOf, renderItem, onReorder 
         columns={1}
         rowGap={8}
         dragActivationDelay={0}
+        // By default a quick flick of the handle cancels the drag.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         data={items}
         keyExtractor={keyOf}
