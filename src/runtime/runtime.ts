@@ -35,7 +35,6 @@ async function createRuntime(services: Services) {
   const client = createMinerClient({ transport, clock, drivers: DRIVERS });
   const account = createAccount(services);
   const notifier = createNotifier(services);
-  const { notify } = notifier;
   const engine = await createEngine({
     db,
     client,
@@ -43,11 +42,11 @@ async function createRuntime(services: Services) {
     network,
     secrets,
     newId,
-    notify,
+    notify: notifier.notify,
     policy: currentPolicy(),
   });
   followPolicy(engine.setPolicy);
-  const hub = await createHubLink({ services, db, engine, account, notify });
+  const hub = createHubLink({ services, engine, account });
   const { fleet } = hub;
   const parts = {
     account,
