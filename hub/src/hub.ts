@@ -4,7 +4,6 @@ import { join } from 'node:path';
 
 import { createAdaptorServer } from '@hono/node-server';
 import { createEngine, type Engine } from '@pitlamp/core/fleet/engine';
-import type { Policy } from '@pitlamp/core/fleet/policy';
 import { listen } from '@pitlamp/core/http/listen';
 import type { Clock } from '@pitlamp/core/ports/clock';
 import type { Transport } from '@pitlamp/core/ports/transport';
@@ -15,20 +14,12 @@ import { createHubApi } from './api/api';
 import type { HubContext } from './api/context';
 import { claimFolder, openHubDatabase } from './database';
 import { createPhones } from './phones';
+import { createPolicies } from './policies';
 import { toDiscreetEvent } from './relay/discretion';
 import { openRelay } from './relay/relay';
 import { openSecretFile } from './secretFile';
 import { createSettings } from './settings';
 import { createWatchOnlyClient } from './watchOnly';
-
-/** In force until the first phone brings its own, before which there is nothing to watch. */
-const NO_POLICY: Policy = {
-  maxMiners: 0,
-  alertTypes: [],
-  retentionDays: 1,
-  retentionCapDays: null,
-  difficulties: {},
-};
 
 interface HubOptions {
   dataDir: string;
@@ -46,6 +37,8 @@ async function assemble(options: HubOptions, { db, engineDb }: Databases): Promi
   const { dataDir, transport, clock, log } = options;
   const startedMs = clock.elapsedMs();
   const settings = createSettings(db);
+  const phones = createPhones(db, clock);
+  const policies = createPolicies(settings, phones);
   const secrets = await openSecretFile(join(dataDir, 'secrets.json'));
   const relay = await openRelay({ db, secrets, clock, log });
   const engine: Engine = await createEngine({
@@ -55,7 +48,7 @@ async function assemble(options: HubOptions, { db, engineDb }: Databases): Promi
     network: null,
     secrets,
     newId: randomUUID,
-    policy: (await settings.read('policy')) ?? NO_POLICY,
+    policy: await policies.inForce(),
     async notify(events) {
       await relay.send(events.map((event) => toDiscreetEvent(event, engine.state.getState())));
       for (const { ruleType, message } of events) log.info({ alert: ruleType }, message);
@@ -65,10 +58,10 @@ async function assemble(options: HubOptions, { db, engineDb }: Databases): Promi
 
   return {
     hubId: (await settings.read('hubId')) ?? (await settings.write('hubId', randomUUID())),
-    phones: createPhones(db, clock),
+    phones,
+    policies,
     engine,
     relay,
-    settings,
     log,
     status: async () => ({
       uptimeS: Math.floor((clock.elapsedMs() - startedMs) / SECOND_MS),
@@ -89,10 +82,10 @@ export async function startHub(options: HubOptions) {
     const databases = await openHubDatabase(dataDir);
     closers.push(() => databases.db.destroy());
     const context = await assemble(options, databases);
-    const { engine, relay, phones, settings } = context;
+    const { engine, relay, phones } = context;
     const server = await listen(createAdaptorServer(createHubApi(context)), host, options.port);
     closers.push(relay.stop, engine.stop, server.close);
-    await settings.write('listening', { host, port: server.port });
+    await createSettings(databases.db).write('listening', { host, port: server.port });
     engine.start();
     relay.start();
     return { url: server.url, port: server.port, engine, issueCode: phones.issueCode, stop };

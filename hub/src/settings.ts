@@ -7,8 +7,8 @@ interface Values {
   hubId: string;
   /** Where it last listened, for the `pair` command. */
   listening: { host: string; port: number };
-  /** As a phone last gave it. */
-  policy: Policy;
+  /** As each phone last gave it, oldest first. */
+  policies: (Policy & { phoneId: string })[];
 }
 
 export function createSettings(db: HubDatabase) {

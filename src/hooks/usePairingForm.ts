@@ -5,6 +5,7 @@ import type { HubTrouble } from '@pitlamp/core/hub/line';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { PAIR_COMMAND } from '@/constants/hub';
@@ -40,6 +41,7 @@ export function usePairingForm() {
   });
 
   const submit = handleSubmit(async (invitation) => {
+    Keyboard.dismiss();
     setFailure(null);
     const paired = await hub.pair(invitation);
     buzz(paired.ok ? 'success' : 'error');

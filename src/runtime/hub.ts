@@ -77,6 +77,7 @@ export function createHubLink(parts: Parts) {
     watch: hub.watch,
     call: hub.call,
     consult: hub.consult,
+    moveTo: remoteAlerts.moveTo,
     unpair: remoteAlerts.unpair,
     connectRemoteAlerts: remoteAlerts.connect,
     async pair(invitation: Omit<PairingRequest, 'phoneName'>) {

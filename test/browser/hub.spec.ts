@@ -95,6 +95,14 @@ test('a QR code pairs, and unpairing leaves the miners on the phone', async ({
   await press('Remove');
   await expect(page.getByText('Old tablet')).toHaveCount(0);
 
+  await page.getByRole('button', { name: /Address/ }).click();
+  await page.getByLabel('Hub URL').fill(world.origin);
+  await press('Save');
+  await expect(page.getByText('so the old one stays')).toBeVisible();
+  await page.getByLabel('Hub URL').fill(`${url}/`);
+  await press('Save');
+  await expect(page.getByLabel('Hub URL')).toBeHidden();
+
   await press('Unpair this phone');
   await press('Unpair');
   await expect(page.getByLabel('Hub URL')).toHaveValue('');
@@ -125,4 +133,13 @@ test('the hub is locked on the free tier', async ({ page, app }) => {
   await app.open('/settings/hub');
   await page.getByRole('button', { name: 'See Premium' }).click();
   await expect(page.getByRole('heading', { name: 'Upgrade' })).toBeVisible();
+});
+
+test('the workbench shows a code that pairs', async ({ page, app, world }) => {
+  await page.goto('/workbench');
+  const panel = page.getByRole('region', { name: 'Hub' });
+  const code = await panel.getByText(/^\d{4} \d{4}$/).innerText();
+  await app.open('/settings/hub', { tier: 'premium' });
+  await submitPairing(page, `${world.origin}/hub`, code);
+  await expect(page.getByRole('group', { name: 'Status' })).toContainText('Watching');
 });

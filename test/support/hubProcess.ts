@@ -3,10 +3,14 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
+import manifest from '../../package.json';
+
 const ROOT = join(import.meta.dirname, '../..');
+/** Those of `npm run hub`. npm itself is left out, so that a signal reaches the hub. */
+const NODE_FLAGS = manifest.scripts.hub.split(' ').slice(1, -1);
 
 export function runHub(args: string[], preloads: string[] = []) {
-  const execArgv = ['tsx', ...preloads].flatMap((name) => ['--import', name]);
+  const execArgv = [...NODE_FLAGS, ...preloads.flatMap((name) => ['--import', name])];
   const child = fork('hub/src/main.ts', args, { cwd: ROOT, execArgv, silent: true });
   const exit = once(child, 'close').then(([code]) => code as number | null);
   let output = '';

@@ -82,7 +82,7 @@ export const hubFleetApi = {
   setPolicy: {
     method: 'put',
     path: '/policy',
-    summary: 'Set how many miners are polled, which alerts fire and how long history is kept.',
+    summary: 'Say what this phone allows. The widest policy of all paired phones is in force.',
     body: policySchema,
   },
   addMiner: {

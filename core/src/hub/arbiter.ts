@@ -95,7 +95,7 @@ export function createArbiter(first: HubFleet | null, { engine, clock, mayReadHu
     /** Fetches what an edit has changed on the hub. */
     catchUp: () => inTurn(pull),
     /** Runs work that may change the hub, while nothing is being copied from it. */
-    changeHub: <T>(work: (use: (next: HubFleet | null) => void) => Promise<T>) =>
+    changeHub: <T>(work: (switchTo: (next: HubFleet | null) => void) => Promise<T>) =>
       inTurn(() =>
         work((next) => {
           hub = next;

@@ -5,7 +5,7 @@ import type { Clock } from '../ports/clock';
 import { done, fail, type Result } from '../result';
 import { createArbiter } from './arbiter';
 import { createHubFleet, type HubFleetParts } from './hubFleet';
-import { openLine } from './line';
+import { greet, openLine } from './line';
 import { HUB_TOKEN_KEY, type HubLink } from './link';
 import { pairWithHub, type PairingFailure, type PairingRequest } from './pairing';
 import { createSwitchingFleet } from './switchingFleet';
@@ -47,26 +47,38 @@ export function createHubClient(parts: Parts) {
     call,
 
     async pair(request: PairingRequest): Promise<Result<void, PairingFailure>> {
-      const result = await arbiter.changeHub(async (use) => {
+      const result = await arbiter.changeHub(async (switchTo) => {
         const pairing = await pairWithHub(request, parts);
         if (!pairing.ok) return pairing;
         // What the hub saw before this phone joined is listed, but is no news.
         await engine.adoptReplica(pairing.value.replica, () => false);
-        use(keep(pairing.value.link));
+        switchTo(keep(pairing.value.link));
         return done;
       });
       await arbiter.consult();
       return result;
     },
 
+    /** Takes a new address, if the paired hub is the one that answers there. */
+    async moveTo(url: string) {
+      const greeted = await greet(url);
+      const hasMoved = await arbiter.changeHub(async (switchTo) => {
+        if (!greeted.ok || greeted.value !== paired?.link.hubId) return false;
+        switchTo(keep({ ...paired.link, url }));
+        return true;
+      });
+      if (hasMoved) await arbiter.consult();
+      return hasMoved;
+    },
+
     /** Always unpairs the phone, which keeps its copy of the fleet. Tells if the hub heard of it. */
     unpair: () =>
-      arbiter.changeHub(async (use) => {
+      arbiter.changeHub(async (switchTo) => {
         if (!paired) return false;
         const revoked = await call(hubAccessApi.revokePhone, {
           params: { id: paired.link.phoneId },
         });
-        use(keep(null));
+        switchTo(keep(null));
         await secrets.remove(HUB_TOKEN_KEY);
         return revoked.ok || revoked.error.status === 401;
       }),

@@ -54,6 +54,15 @@ export function createRemoteAlerts({ hub, clock, backend, session }: Parts) {
     /** A hub that was just paired takes the place of the account's earlier one. */
     connectNewHub: () => turn.runExclusive(async () => lacksCredential() && handOver()),
 
+    /** The pairing record follows, since the user's next phone is offered its address. */
+    moveTo: (url: string) =>
+      turn.runExclusive(async () => {
+        const hasMoved = await hub.moveTo(url);
+        const relay = hub.watch.getState().heard?.status.relay;
+        if (hasMoved && relay && relay.email === session()?.email) await handOver();
+        return hasMoved;
+      }),
+
     /** Cheap to call often. It displaces nothing, so two phones never undo each other's work. */
     connectIfFree: () =>
       turn.runExclusive(async () => {
@@ -66,7 +75,7 @@ export function createRemoteAlerts({ hub, clock, backend, session }: Parts) {
         if (recorded === null || recorded === hub.link()?.hubId) await handOver();
       }),
 
-    /** A hub that hears of the unpairing gives its credential back. For one that is gone, the phone does. */
+    /** A hub that hears of it gives its credential back. For one that is gone, the phone does. */
     unpair: () =>
       turn.runExclusive(async () => {
         const link = hub.link();

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { listen } from '../../../dev/listen';
-import { startPairedHouse } from '../../../test/support/hub';
+import { startHouse, startPairedHouse } from '../../../test/support/hub';
 import { HUB_PROTOCOL } from '../contracts/hub';
 import { fleetTotals } from '../fleet/totals';
 import { runsOf } from '../history/series';
@@ -103,6 +103,17 @@ describe('while the hub answers', () => {
 });
 
 describe('without the hub', () => {
+  it('the phone takes a new address only where its own hub answers', async () => {
+    const { house, phone } = await startPairedHouse();
+    const neighbours = await startHouse();
+    await house.restartHub({ port: 0 });
+    await phone.fleet.refresh();
+
+    expect(await phone.hub.moveTo(neighbours.hub.url)).toBe(false);
+    expect(await phone.hub.moveTo(house.hub.url)).toBe(true);
+    expect([phone.link.url, phone.watch().watcher]).toEqual([house.hub.url, 'hub']);
+  });
+
   it("the phone polls from the hub's baselines, and an event notifies once", async () => {
     const { house, phone, shed, clock } = await startPairedHouse();
     shed.machine.findShare(9e9);
@@ -202,6 +213,17 @@ describe('without the hub', () => {
 });
 
 describe('after a lapse', () => {
+  it("a housemate's miners stay watched", async () => {
+    const { house, phone } = await startPairedHouse();
+    for (const name of ['Two', 'Three', 'Four']) await phone.add(await house.plug(), name);
+    const lapsed = await house.newPhone();
+    await house.pair(lapsed);
+    await lapsed.setTier('free');
+
+    const { vitals } = house.hub.engine.state.getState();
+    expect(Object.values(vitals).filter(({ locked }) => !locked)).toHaveLength(4);
+  });
+
   it('the hub locks what the phone says, and the phone watches until renewal', async () => {
     const { house, phone, clock } = await startPairedHouse();
     for (const name of ['Two', 'Three']) await phone.add(await house.plug(), name);

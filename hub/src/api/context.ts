@@ -4,15 +4,15 @@ import type { Engine } from '@pitlamp/core/fleet/engine';
 import type { Logger } from 'pino';
 
 import type { Phones } from '../phones';
+import type { Policies } from '../policies';
 import type { Relay } from '../relay/relay';
-import type { Settings } from '../settings';
 
 export interface HubContext {
   hubId: string;
   engine: Engine;
   phones: Phones;
   relay: Relay;
-  settings: Settings;
+  policies: Policies;
   log: Logger;
   status(): Promise<HubStatus>;
 }

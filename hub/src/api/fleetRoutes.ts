@@ -23,16 +23,14 @@ async function orRefusal<T>(pending: FleetResult<T>) {
   throw new Refusal(STATUSES[error.reason], error.reason, message);
 }
 
-export function addFleetRoutes(paired: Routes<string>, { engine, settings, status }: HubContext) {
+export function addFleetRoutes(paired: Routes<string>, { engine, policies, status }: HubContext) {
   paired(routes.read, async () => ({ status: await status(), replica: engine.exportReplica() }));
   paired(routes.merge, async ({ body: { roster, ...options } }) => {
     const outcome = await orRefusal(engine.mergeRoster(roster, options));
     return { outcome, replica: engine.exportReplica() };
   });
-  paired(routes.setPolicy, async ({ body }) => {
-    // A phone that has no coin data must not take away what another one brought.
-    const difficulties = { ...(await settings.read('policy'))?.difficulties, ...body.difficulties };
-    engine.setPolicy(await settings.write('policy', { ...body, difficulties }));
+  paired(routes.setPolicy, async ({ body, caller }) => {
+    engine.setPolicy(await policies.hear(caller, body));
   });
 
   paired(routes.addMiner, ({ body }) => orRefusal(engine.addMiner(body)));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { RowGroup, Section } from '@/components/Card';
+import { AddressRow } from '@/components/hub/AddressRow';
 import { TroubleBanner } from '@/components/hub/TroubleBanner';
 import { Row } from '@/components/Row';
 import { useAge, useFormat } from '@/hooks/useFormat';
@@ -45,7 +46,7 @@ export function Connection({ url }: { url: string }) {
             label={t('hub.state.status')}
             accessory={<Badge tone={tone} label={t(`hub.state.${standing}`)} />}
           />
-          <Row label={t('hub.state.address')} value={url} />
+          <AddressRow url={url} />
           {heard && <Row label={t('hub.state.lastAnswer')} value={age(heard.at)} />}
           {status && <Row label={t('hub.state.uptime')} value={format.uptime(status.uptimeS)} />}
         </RowGroup>

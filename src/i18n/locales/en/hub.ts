@@ -85,11 +85,16 @@ export const hub = {
     lastAnswer: 'Last answer',
     uptime: 'Running for',
     standingIn:
-      'Until then, this phone watches by itself while it is at home, and miners and rules cannot be edited.',
+      'Meanwhile this phone watches by itself while it is at home, and miners and rules cannot be edited.',
     lockedTitle: 'Reading from the hub needs Premium',
     lockedBody: 'Nothing was deleted. This phone watches by itself until you renew.',
     storageTitle: 'The hub cannot save its readings',
     storageBody: 'Free some space on its disk. Live readings and alerts go on.',
+  },
+  move: {
+    title: 'Change the hub’s address',
+    hint: 'To look in from away, enter its VPN or https address.',
+    notThere: 'Your hub does not answer at this address, so the old one stays.',
   },
   phones: {
     section: 'Paired phones',
