@@ -22,7 +22,7 @@ const FORMATS = {
   fanPct: 'percent',
 } as const;
 
-export const numberText = (key: NumberKey, value: number) =>
+const numberText = (key: NumberKey, value: number) =>
   useLocale.getState().format[FORMATS[key]](value);
 
 export const rangeText = (key: NumberKey, { min, max }: Range) => ({

@@ -1,12 +1,18 @@
 /** The gestures and steps that the control screens share. */
 import { expect, type Locator, type Page } from '@playwright/test';
 
-export async function drag(page: Page, handle: Locator, by: { x?: number; y?: number }) {
+const DRAG_FRAMES = 12;
+
+/** Moves a little with each frame, as a finger does. Gestures are worked out once a frame. */
+export async function drag(page: Page, handle: Locator, { x = 0, y = 0 }) {
   await handle.hover();
   const box = (await handle.boundingBox())!;
-  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   await page.mouse.down();
-  await page.mouse.move(x + (by.x ?? 0), y + (by.y ?? 0), { steps: 30 });
+  for (let frame = 0; frame <= DRAG_FRAMES; frame += 1) {
+    const share = (frame / DRAG_FRAMES) ** 2;
+    await page.mouse.move(box.x + box.width / 2 + x * share, box.y + box.height / 2 + y * share);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
   await page.mouse.up();
 }
 

@@ -1,5 +1,6 @@
 import { button, confirm, drag, expectOutcome } from './changeSheet';
 import { expect, test } from './fixtures';
+import { pair } from './hubSteps';
 
 test.beforeEach(({ app }) => app.open('/dashboard'));
 
@@ -24,7 +25,11 @@ test('pools are reordered by dragging, and each keeps its password', async ({ pa
   const before = structuredClone(s19!.machine.pools);
   await app.open(`/miners/${s19!.id}/pools`);
 
-  await drag(page, page.getByRole('img', { name: 'Drag pool 1' }), { y: 160 });
+  // The list takes no drag until it has measured its rows, which it gives no sign of.
+  await expect(async () => {
+    await drag(page, page.getByRole('img', { name: 'Drag pool 1' }), { y: 160 });
+    await expect(button(page, 'Review pools')).toBeEnabled({ timeout: 3000 });
+  }).toPass();
   await button(page, 'Review pools').click();
   await confirm(page);
 
@@ -61,4 +66,35 @@ test('a pool that moves up on a miner that hides passwords asks for its own', as
     { url: 'stratum+ssl://new.example:4443', worker: 'wallet.desk', password: 'x' },
   ]);
   expect([...world.secrets.entries.values()]).toContain('d=1000');
+});
+
+test.describe('with a hub', () => {
+  test.use({ runs: { hub: true } });
+
+  test('the phone changes pools itself, the hub raises no alert, and away it cannot', async ({
+    page,
+    app,
+    world,
+  }) => {
+    await app.open('/settings/hub', { tier: 'premium' });
+    const [s19] = await app.addMiners('antminer-s19');
+    await pair(page, world);
+    await app.open(`/miners/${s19!.id}/pools`);
+    await button(page, /solo.pool.example/).click();
+    await page.getByLabel('Worker').fill('wallet.garage');
+    await button(page, 'Save').click();
+    await button(page, 'Review pools').click();
+    await confirm(page);
+    await expectOutcome(page, 'Applied');
+
+    world.lan.goTo('mobile-data');
+    await app.open(`/miners/${s19!.id}/pools`);
+    await expect(page.getByRole('heading', { name: 'Pools', exact: true })).toBeVisible();
+    await app.advance(30_000);
+    await expect(page.getByText(/both must be on the same network/)).toBeVisible();
+    await expect(page.getByText('wallet.garage')).toBeVisible();
+    expect(
+      await page.evaluate(async () => (await pitlamp()).fleet.state.getState().events)
+    ).toEqual([]);
+  });
 });

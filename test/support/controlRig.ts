@@ -1,5 +1,4 @@
 /** The controls beside the real engine, with real drivers, sockets and SQLite, on a manual clock. */
-import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 
 import { listChanges } from '@pitlamp/core/control/changeLog';

@@ -20,7 +20,7 @@ export const TUNING_KEYS = tuningSchema.keyof().options;
 const settingsSchema = tuningSchema
   .extend({ fanMode: z.enum(['auto', 'manual']), fanPct: z.number(), paused: z.boolean() })
   .partial() satisfies z.ZodType<Settings>;
-export const SETTING_KEYS = settingsSchema.keyof().options;
+const SETTING_KEYS = settingsSchema.keyof().options;
 export type SettingKey = keyof Settings;
 
 export const NUMBER_KEYS = ['frequencyMhz', 'coreVoltageMv', 'powerTargetW', 'fanPct'] as const;

@@ -5,7 +5,6 @@ import type { PoolRules } from '../firmware/control';
 import type { PoolField, PoolLine, PoolProblem } from './model';
 
 export const POOL_FIELDS = ['url', 'worker', 'password'] as const;
-export type PoolFields = Record<PoolField, string>;
 
 /** For pools that are meant for many miners. Each miner's own rules apply after these. */
 export const GENERAL_POOL_RULES: PoolRules = {

@@ -119,17 +119,20 @@ export function createPools(
     async apply(minerId: string, change: PoolsChange, credentials?: Credentials) {
       const { drafts, basis } = change;
       // While a new password is on its way, the old one can no longer be trusted to be the miner's.
-      const isRetyped = (pool: SavedPool) =>
-        drafts.some((one) => one.password !== null && isSamePool(one, pool));
-      await store(
-        minerId,
-        basis.saved.map((pool) => (isRetyped(pool) ? { ...pool, password: null } : pool))
+      const doubted = basis.saved.filter(
+        (pool) =>
+          pool.password !== null &&
+          drafts.some((one) => one.password !== null && isSamePool(one, pool))
       );
+      const trusted = basis.saved.map((pool) =>
+        doubted.includes(pool) ? { ...pool, password: null } : pool
+      );
+      if (doubted.length) await store(minerId, trusted);
 
       const job: Job = { topic: 'pools', plan: (sight) => planPools(change, sight) };
       const written = await write(minerId, job, credentials);
-      if (!written.ok) await store(minerId, basis.saved);
-      else if (tookHold(written)) await store(minerId, sentPools(change));
+      if (tookHold(written)) await store(minerId, sentPools(change));
+      else if (!written.ok && doubted.length) await store(minerId, basis.saved);
       return written;
     },
   };

@@ -1,4 +1,5 @@
 /** PoolConfig rows, and their passwords, which are kept only in the secret store. */
+import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Database } from '../storage/database';
@@ -70,7 +71,7 @@ export async function savePools(
 ) {
   await forgetPools(parts, minerId);
   const entries = pools.map(({ url, worker, password }, index) => ({
-    config: { id: parts.newId(), minerId, priority: index + 1, url, worker, isActive: false },
+    config: { id: parts.newId(), minerId, priority: index + 1, url, worker, isActive: index === 0 },
     password,
   }));
   await addPoolConfigs(
@@ -82,9 +83,11 @@ export async function savePools(
   }
 }
 
+/** Writes nothing if the right pool is marked already. */
 export const markActivePool = (db: Database, minerId: string, priority: number) =>
   db
     .updateTable('poolConfigs')
-    .set((is) => ({ isActive: is('priority', '=', priority).$castTo<number>() }))
+    .set({ isActive: sql`not isActive` })
     .where('minerId', '=', minerId)
+    .where('isActive', '!=', sql<number>`(priority = ${priority})`)
     .execute();

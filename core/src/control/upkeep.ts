@@ -7,12 +7,18 @@ import { forgetPools } from './storedPools';
 /** `release` is called for each such miner while it can still be reached. */
 export function createUpkeep(parts: ControlParts, release: (minerId: string) => Promise<void>) {
   const { db, fleet } = parts;
-  const lock = new Mutex();
+  const locks = new Map<string, Mutex>();
   const isListed = (minerId: string) =>
     fleet.state.getState().miners.some(({ id }) => id === minerId);
 
+  function inTurn<T>(minerId: string, work: () => Promise<T>) {
+    const lock = locks.get(minerId) ?? new Mutex();
+    locks.set(minerId, lock);
+    return lock.runExclusive(work);
+  }
+
   async function forget(minerId: string) {
-    await lock.runExclusive(() => forgetPools(parts, minerId));
+    await inTurn(minerId, () => forgetPools(parts, minerId));
     await release(minerId);
     await db.deleteFrom('changes').where('minerId', '=', minerId).execute();
   }
@@ -35,9 +41,7 @@ export function createUpkeep(parts: ControlParts, release: (minerId: string) => 
   return {
     /** Keeps `work` from storing anything for a deleted miner. `undefined` if it failed or did not run. */
     whileListed: <T>(minerId: string, work: () => Promise<T>) =>
-      lock.runExclusive(async () =>
-        isListed(minerId) ? work().catch(() => undefined) : undefined
-      ),
+      inTurn(minerId, async () => (isListed(minerId) ? work().catch(() => undefined) : undefined)),
     close: fleet.state.subscribe(({ miners }, before) => {
       if (miners === before.miners) return;
       const deleted = before.miners.map(({ id }) => id).filter((id) => !isListed(id));

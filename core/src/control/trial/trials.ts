@@ -46,13 +46,16 @@ export function createTrials(parts: ControlParts, visits: Visits, write: Write) 
     });
   }
 
+  async function advance(next: Trial) {
+    if (next.stage === 'running') store.show(next);
+    else await store.save(next);
+  }
+
   async function observe(minerId: string, { watch }: Runner) {
     const trial = store.get(minerId);
     if (trial?.stage !== 'running' || !watch) return;
     const sight = await visits.look(minerId, null);
-    const next = watch(trial, sight.ok ? sight.value.report : null, thresholdOf(minerId));
-    if (next.stage === 'running') store.show(next);
-    else await store.save(next);
+    await advance(watch(trial, sight.ok ? sight.value.report : null, thresholdOf(minerId)));
   }
 
   async function revertIfDue(trial: Trial | undefined) {
@@ -91,7 +94,7 @@ export function createTrials(parts: ControlParts, visits: Visits, write: Write) 
     }
     const isLive = written.ok && written.value.status === 'applied' && !written.value.replyLost;
     runner.watch = createWatch(clock, begun.errorPct ?? 0);
-    await store.save(isLive ? { ...trial, stage: 'running' } : failed(trial, 'not-applied'));
+    await advance(isLive ? { ...trial, stage: 'running' } : failed(trial, 'not-applied'));
     return written;
   }
 
