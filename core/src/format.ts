@@ -6,6 +6,8 @@ export type Language = (typeof LANGUAGES)[number];
 export type TemperatureUnit = 'C' | 'F';
 
 const PREFIXES = ['', 'k', 'M', 'G', 'T', 'P', 'E', 'Z', 'Y'];
+/** Where a day is not shortened to `d`. Hours, minutes and seconds are alike in all five. */
+const DAY_LETTERS: Record<string, string> = { de: 'T', fr: 'j' };
 
 export const toFahrenheit = (celsius: number) => celsius * 1.8 + 32;
 export const toCelsius = (fahrenheit: number) => (fahrenheit - 32) / 1.8;
@@ -37,6 +39,7 @@ export function createFormat(locale: string, temperatureUnit: TemperatureUnit = 
   const plain = numbers({ maximumFractionDigits: 2, useGrouping: false });
   const significant = numbers({ minimumSignificantDigits: 3, maximumSignificantDigits: 3 });
   const threeDigits = (value: number) => (value === 0 ? whole(0) : significant(value));
+  const dayLetter = DAY_LETTERS[locale.slice(0, 2)] ?? 'd';
 
   return {
     locale,
@@ -70,7 +73,7 @@ export function createFormat(locale: string, temperatureUnit: TemperatureUnit = 
       const days = Math.floor(ms / DAY_MS);
       const hours = Math.floor((ms % DAY_MS) / HOUR_MS);
       const minutes = Math.floor((ms % HOUR_MS) / MINUTE_MS);
-      if (days) return `${days}d ${hours}h ${minutes}m`;
+      if (days) return `${days}${dayLetter} ${hours}h ${minutes}m`;
       if (hours) return `${hours}h ${minutes}m`;
       return minutes ? `${minutes}m` : `${Math.floor(uptimeS)}s`;
     },

@@ -33,14 +33,12 @@ void i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-const english = async () => ({ words: en, dateLocale: enUS });
-
 const PACKS: Record<Language, () => Promise<{ words: object; dateLocale: Locale }>> = {
-  en: english,
-  de: english,
-  es: english,
-  fr: english,
-  pt: english,
+  en: async () => ({ words: en, dateLocale: enUS }),
+  de: () => import('@/i18n/locales/de'),
+  es: () => import('@/i18n/locales/es'),
+  fr: () => import('@/i18n/locales/fr'),
+  pt: () => import('@/i18n/locales/pt'),
 };
 
 export const useLocale = create(() => ({
@@ -60,9 +58,14 @@ function resolve(choice: Language | 'system') {
   return { language, tag: language };
 }
 
+let latestRequest = 0;
+
 export async function applyLocale(choice: Language | 'system', temperatureUnit: 'C' | 'F') {
+  const request = ++latestRequest;
   const { language, tag } = resolve(choice);
   const { words, dateLocale } = await PACKS[language]();
+  // A later choice may have loaded sooner.
+  if (request !== latestRequest) return;
   i18next.addResourceBundle(language, 'translation', words);
   await i18next.changeLanguage(language);
   useLocale.setState({ language, dateLocale, format: createFormat(tag, temperatureUnit) });

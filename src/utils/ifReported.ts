@@ -1,5 +1,5 @@
 /** Words a figure, or passes on that it is missing. */
-export const ifReported = (figure: number | null | undefined, word: (figure: number) => string) =>
+export const ifReported = <T>(figure: T | null | undefined, word: (figure: T) => string) =>
   figure === null || figure === undefined ? null : word(figure);
 
 /** Joins the facts that there are into one line. */

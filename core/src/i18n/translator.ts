@@ -2,9 +2,19 @@
 import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '../format';
+import { de } from './locales/de';
 import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
+import { pt } from './locales/pt';
 
-const RESOURCES = { en: { translation: en } };
+const RESOURCES = {
+  en: { translation: en },
+  de: { translation: de },
+  es: { translation: es },
+  fr: { translation: fr },
+  pt: { translation: pt },
+} satisfies Record<Language, object>;
 
 type Translate = (key: string, values: Record<string, string | undefined>) => string;
 
@@ -22,5 +32,6 @@ export function translator(language: Language): Translate {
     });
   }
   // A host's own key types apply to every instance, and do not know these keys.
-  return instance.getFixedT(language) as unknown as Translate;
+  const translate: unknown = instance.getFixedT(language);
+  return translate as Translate;
 }

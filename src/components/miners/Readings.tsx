@@ -10,6 +10,7 @@ import { Tile, TileGrid } from '@/components/Tile';
 import { useFleet } from '@/hooks/useFleet';
 import { useFormat } from '@/hooks/useFormat';
 import { useMinerHealth } from '@/hooks/useMinerHealth';
+import { modeText } from '@/i18n/modeText';
 import { ifReported } from '@/utils/ifReported';
 
 function ExtraTiles({ details }: { details: Details }) {
@@ -18,7 +19,7 @@ function ExtraTiles({ details }: { details: Details }) {
   const extras = [
     ['frequency', ifReported(details.frequencyMhz, format.frequency)],
     ['coreVoltage', ifReported(details.coreVoltageMv, format.millivolts)],
-    ['workMode', details.workMode],
+    ['workMode', ifReported(details.workMode, modeText)],
     ['boardTemp', ifReported(details.boardTempC, format.temperature)],
     ['errors', ifReported(details.errorPct, format.percent)],
     ['blocks', ifReported(details.blockCount, format.count)],

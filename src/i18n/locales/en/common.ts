@@ -38,6 +38,16 @@ export const common = {
     inUseTitle: 'Pitlamp is already open in another tab',
     inUseBody: 'Close that tab, then reload this one.',
   },
+  mode: {
+    low: 'Low',
+    medium: 'Medium',
+    high: 'High',
+    eco: 'Eco',
+    standard: 'Standard',
+    night: 'Night',
+    heater: 'Heater',
+    mining: 'Mining',
+  },
   minerFailure: {
     timeout: 'The miner did not answer in time.',
     unreachable: 'Nothing answers at this address.',

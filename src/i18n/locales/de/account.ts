@@ -1,0 +1,72 @@
+import type { Translation } from '@/i18n/translation';
+
+export const account: Translation['account'] = {
+  title: 'Konto',
+  plan: 'Tarif',
+  tier: 'Stufe',
+  tiers: { free: 'Gratis', premium: 'Premium' },
+  purchase: 'Kauf',
+  paidUntil: 'Bezahlt bis',
+  lastChecked: 'Zuletzt geprüft',
+  notChecked: 'noch nicht',
+  checkNow: 'Jetzt prüfen',
+  silent: {
+    store: 'Store nicht erreichbar',
+    backend: 'Der Server hat nicht geantwortet',
+    body: 'Deine zuletzt bekannte Stufe gilt weiter.',
+  },
+  upgrade: 'Upgrade und Käufe',
+  managePlan: 'Premium verwalten',
+  ownedElsewhere: {
+    title: 'Der Kauf dieses Handys gehört zu einem anderen Konto',
+    body: 'Premium funktioniert auf diesem Handy. Stell deine Käufe wieder her, um es auf dieses Konto zu übertragen. Das ist für Fernalarme nötig.',
+  },
+  identity: 'Anmeldung',
+  signedInAs: 'Angemeldet als',
+  optional:
+    'Ein Konto ist optional. Es bringt Premium auf deine anderen Handys und lässt deinen Hub Alarme senden, wenn du unterwegs bist.',
+  noBackend: 'Diese Version von Pitlamp hat keinen Server und daher keine Konten.',
+  signOut: {
+    action: 'Abmelden',
+    title: 'Abmelden?',
+    body: 'Miner und Verlauf bleiben. Dieses Handy erhält keine Push-Alarme mehr und behält Premium nur, wenn es in seinem eigenen Store gekauft wurde.',
+  },
+  remove: {
+    action: 'Konto löschen',
+    title: 'Dein Konto löschen?',
+    body: 'Deine Adresse, die Hub-Kopplung und ungesendete Alarme werden endgültig vom Server gelöscht. Miner und Verlauf bleiben. Ein Abo wird dadurch nicht gekündigt: Das geht im Store.',
+    confirm: 'Endgültig löschen',
+    done: 'Dein Konto ist gelöscht',
+  },
+  signIn: {
+    title: 'Anmelden',
+    lead: 'Wir mailen dir einen Code, ein Passwort gibt es nicht. Bei der ersten Anmeldung wird das Konto angelegt.',
+    email: 'E-Mail-Adresse',
+    badEmail: 'Gib eine Adresse wie name@example.com ein.',
+    send: 'Code senden',
+    sent: 'Wir haben einen Code an {{email}} geschickt. Er gilt 10 Minuten.',
+    code: 'Sechsstelliger Code',
+    badCode: 'Gib die sechs Ziffern aus der E-Mail ein.',
+    resend: 'Neuen Code senden',
+    resent: 'Ein neuer Code ist unterwegs. Frühere gelten nicht mehr.',
+    changeEmail: 'Andere Adresse nutzen',
+    done: 'Angemeldet',
+  },
+  expired: {
+    title: 'Bitte melde dich erneut an',
+    body: 'Deine Sitzung ist abgelaufen. Deine Miner werden weiter überwacht.',
+  },
+  failure: {
+    unreachable: 'Der Server hat nicht geantwortet. Prüfe deine Verbindung und versuch es erneut.',
+    storage: 'Der sichere Speicher des Handys war nicht verfügbar. Versuch es erneut.',
+    unauthorized: 'Deine Sitzung ist abgelaufen. Melde dich erneut an.',
+    'rate-limited': 'Das waren zu viele Versuche. Warte etwas und versuch es erneut.',
+    'wrong-code': 'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
+    'mail-refused': 'An diese Adresse lässt sich nichts zustellen. Prüfe die Schreibweise.',
+    'mail-unavailable':
+      'Der Code ließ sich gerade nicht senden. Versuch es in ein paar Minuten erneut.',
+    'premium-required': 'Dieses Konto hat noch kein Premium. Stell deine Käufe wieder her.',
+  },
+  privacy: 'Datenschutzerklärung',
+  terms: 'Nutzungsbedingungen',
+};

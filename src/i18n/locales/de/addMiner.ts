@@ -1,0 +1,81 @@
+import type { Translation } from '@/i18n/translation';
+
+export const addMiner: Translation['addMiner'] = {
+  title: 'Miner hinzufügen',
+  added: '{{name}} wurde hinzugefügt',
+  name: 'Name',
+  address: 'IP-Adresse oder Hostname',
+  room_one: 'Platz für {{count}} weiteren Miner',
+  room_other: 'Platz für {{count}} weitere Miner',
+  denied: {
+    title: 'Kein Zugriff auf das lokale Netzwerk',
+    body: 'Ohne ihn erreicht Pitlamp deine Miner nicht. Aktiviere in den Einstellungen „Lokales Netzwerk“ für Pitlamp.',
+  },
+  scan: {
+    tab: 'Scannen',
+    introTitle: 'Miner in diesem Netzwerk suchen',
+    introBody:
+      'Pitlamp fragt jede Adresse in {{subnet}}, ob sie ein Miner ist. Dabei wird kein Passwort gesendet.',
+    start: 'Scan starten',
+    again: 'Erneut scannen',
+    progress: 'Scanne {{subnet}}',
+    quick: '{{asked}} von {{total}} Adressen geprüft',
+    patient: 'Langsame Miner bekommen mehr Zeit',
+    stopped: 'Der Scan wurde vorzeitig beendet, es kann also weitere Miner geben.',
+    found_one: '{{count}} Miner gefunden',
+    found_other: '{{count}} Miner gefunden',
+    noneTitle: 'Keine Miner in {{subnet}} gefunden',
+    noneBody:
+      'Prüfe, ob sie eingeschaltet sind und dieses Handy nicht im Gastnetz ist. Unter „Manuell“ kannst du auch eine Adresse eingeben.',
+    noWifiTitle: 'Nicht im WLAN',
+    noWifiBody: 'Verbinde dich mit dem Netzwerk deiner Miner.',
+    add: 'Hinzufügen',
+    addOne: '{{model}} unter {{address}} hinzufügen',
+    addAll: 'Alle hinzufügen',
+    isAdded: 'Hinzugefügt',
+    other: 'Anderes Netzwerk scannen',
+    subnet: 'Netzwerk',
+    subnetHint: 'Zum Beispiel 192.168.2.0/24 oder eine Adresse daraus.',
+  },
+  manual: {
+    tab: 'Manuell',
+    addressHint:
+      'Sie steht im Display des Miners oder in deinem Router, zum Beispiel 192.168.1.42.',
+    port: 'Port (optional)',
+    name: 'Name (optional)',
+    nameHint: 'Bleibt das Feld leer, gilt der eigene Name des Miners.',
+    checking: 'Miner wird abgefragt',
+    checkAddress:
+      'Prüfe die Adresse und ob der Miner eingeschaltet und im selben Netzwerk wie dieses Handy ist.',
+  },
+  login: {
+    title: 'Bei {{model}} einloggen',
+    body: 'Der Miner unter {{address}} liefert seine Messwerte erst nach einem Login.',
+  },
+  edit: {
+    title: 'Miner bearbeiten',
+    addressHint: 'Eine neue Adresse wird gespeichert, sobald derselbe Miner dort antwortet.',
+    coin: 'Coin',
+    coinHint: 'Sagt Pitlamp, was der Pool dieses Miners mint. Am Miner selbst ändert sich nichts.',
+    login: 'Miner-Login',
+    loginHint: 'Lass die Felder unverändert, um den gespeicherten Login zu behalten.',
+  },
+  problem: {
+    empty: 'Gib eine IP-Adresse oder einen Hostnamen ein.',
+    'bad-scheme': 'Gib die Adresse des Miners ein, nicht die eines Pools oder anderen Dienstes.',
+    ipv6: 'IPv6 wird nicht unterstützt. Gib eine IPv4-Adresse oder einen Hostnamen ein.',
+    'ipv4-shape':
+      'Eine IP-Adresse besteht aus vier Zahlen mit Punkten dazwischen, etwa 192.168.1.42.',
+    'ipv4-range': 'Jede Zahl einer IP-Adresse ist höchstens 255.',
+    'not-one-device': 'Diese Adresse kann keinem einzelnen Gerät gehören.',
+    'bad-name': 'Ein Hostname enthält nur Buchstaben, Ziffern, Bindestriche und Punkte.',
+    'bad-port': 'Ein Port ist eine Zahl von 1 bis 65535.',
+    'two-ports': 'Die Adresse nennt schon einen anderen Port.',
+    'bad-subnet': 'Gib ein Netzwerk wie 192.168.2.0/24 ein.',
+    'too-wide': 'Dieses Netzwerk ist zu groß. Gescannt wird höchstens ein /22.',
+    'not-local': 'Nur private Netzwerke lassen sich scannen.',
+    'no-name': 'Gib einen Namen ein.',
+    'long-name': 'Ein Name hat höchstens {{maxNameLength}} Zeichen.',
+    'long-login': 'Benutzername oder Passwort ist zu lang.',
+  },
+};

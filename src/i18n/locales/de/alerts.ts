@@ -1,0 +1,78 @@
+import type { Translation } from '@/i18n/translation';
+
+export const alerts: Translation['alerts'] = {
+  title: 'Alarme',
+  channel: 'Miner-Alarme',
+  view: { label: 'Anzeigen', events: 'Ereignisse', rules: 'Regeln' },
+  notifyOf: 'Benachrichtigen bei',
+  types: {
+    'block-found': { label: 'Block gefunden', hint: 'Auch bei stummen Minern' },
+    'new-best-diff': { label: 'Neue beste Difficulty', hint: 'Ein Allzeitrekord fällt' },
+    offline: { label: 'Offline', hint: '30 Sekunden ohne Antwort' },
+    'over-temp': { label: 'Übertemperatur', hint: 'Ein Chip erreicht das Limit' },
+    'not-hashing': { label: 'Hasht nicht', hint: '5 Minuten ohne Arbeit' },
+    'pool-changed': { label: 'Pool gewechselt', hint: 'Ersatz-Pool oder fremde Änderung' },
+  },
+  offForAll: 'Für alle Miner ausgeschaltet',
+  timing:
+    'Ist Pitlamp geschlossen, entscheidet dein Handy, wie oft es deine Miner prüft. Alarme können sich also verspäten. Ein Hub überwacht Tag und Nacht.',
+  threshold: {
+    section: 'Temperatur',
+    label: 'Temperaturlimit',
+    field: 'Chip-Temperatur',
+    forAll: 'Für Miner ohne eigenes Limit',
+    inherited: 'Wie für alle Miner',
+    own: 'Nur für diesen Miner',
+    range: 'Von {{min}} bis {{max}}.',
+    outOfRange: 'Gib eine Temperatur von {{min}} bis {{max}} ein.',
+    runsHot: 'Dieses Modell läuft bauartbedingt heiß, {{threshold}} passt dazu.',
+    useShared: '{{threshold}} wie für alle nutzen',
+  },
+  miners: {
+    section: 'Einzelne Miner',
+    pick: 'Miner stummschalten oder anpassen',
+    threshold: 'Limit {{threshold}}',
+    off_one: '{{count}} Alarm aus',
+    off_other: '{{count}} Alarme aus',
+  },
+  mute: {
+    section: 'Stummschalten',
+    note: 'Ereignisse werden weiter aufgelistet, und ein Blockfund wird immer gemeldet.',
+    hours_one: '{{count}} Stunde',
+    hours_other: '{{count}} Stunden',
+    days_one: '{{count}} Tag',
+    days_other: '{{count}} Tage',
+    action: 'Für {{span}} stummschalten',
+    until: 'Stumm bis {{time}}',
+    end: 'Wieder einschalten',
+  },
+  test: {
+    action: 'Testmitteilung senden',
+    title: 'Testmitteilung',
+    body: 'So informiert dich Pitlamp über deine Miner.',
+    sent: 'Testmitteilung gesendet',
+    failed: 'Die Testmitteilung ließ sich nicht anzeigen',
+    advice: 'Prüfe, ob dein Handy Mitteilungen von Pitlamp erlaubt.',
+  },
+  permission: {
+    title: 'Mitteilungen sind aus',
+    askable: 'Erlaube sie, um auch bei geschlossener App von einem Block zu erfahren.',
+    refused:
+      'Ereignisse stehen weiterhin hier. Um benachrichtigt zu werden, erlaube in den Einstellungen deines Handys Mitteilungen für Pitlamp.',
+    allow: 'Mitteilungen erlauben',
+  },
+  events: {
+    section: 'Frühere Ereignisse',
+    emptyTitle: 'Noch keine Alarme',
+    emptyBody: 'Blöcke, Rekorde und Probleme deiner Miner erscheinen hier.',
+    chooseRules: 'Alarme auswählen',
+    noneForMiner: 'Dieser Miner hat noch keinen Alarm ausgelöst.',
+    silent: 'Stumm',
+    undelivered: 'Nicht zugestellt',
+  },
+  block: {
+    several: '{{count}} Blöcke gefunden!',
+    noticed: 'Bemerkt am {{time}}.',
+    seeAll: 'Alle ansehen',
+  },
+};

@@ -1,0 +1,67 @@
+import type { Translation } from '@/i18n/translation';
+
+export const history: Translation['history'] = {
+  title: 'Verlauf',
+  subject: 'Miner',
+  allMiners: 'Alle Miner',
+  metric: 'Messwert',
+  algorithm: 'Algorithmus',
+  range: 'Zeitraum',
+  metrics: {
+    hashrateThs: 'Hashrate',
+    chipTempC: 'Chip-Temperatur',
+    vrTempC: 'VR-Temperatur',
+    powerW: 'Leistung',
+    efficiencyJth: 'Effizienz',
+  },
+  shortMetrics: {
+    hashrateThs: 'Hashrate',
+    chipTempC: 'Chip-Temp.',
+    vrTempC: 'VR-Temp.',
+    powerW: 'Leistung',
+    efficiencyJth: 'Effizienz',
+  },
+  fleetMetrics: {
+    hashrateThs: 'Gesamt-Hashrate',
+    chipTempC: 'Heißester Chip',
+    vrTempC: 'Heißester VR',
+    powerW: 'Gesamtleistung',
+    efficiencyJth: 'Flotteneffizienz',
+  },
+  ranges: {
+    '1h': '1h',
+    '24h': '24h',
+    '7d': '7T',
+    '30d': '30T',
+    '1y': '1J',
+  },
+  spans: {
+    '1h': 'Letzte Stunde',
+    '24h': 'Letzte 24 Stunden',
+    '7d': 'Letzte 7 Tage',
+    '30d': 'Letzte 30 Tage',
+    '1y': 'Letzte 12 Monate',
+  },
+  steps: {
+    '1h': 'Jede Messung',
+    '24h': 'Alle 5 Minuten',
+    '7d': 'Alle 30 Minuten',
+    '30d': 'Alle 2 Stunden',
+    '1y': 'Jeden Tag',
+  },
+  figures: { min: 'Minimum', mean: 'Mittel', max: 'Maximum' },
+  spread: '{{min}} bis {{max}}',
+  chart: 'Diagramm: {{metric}}. {{range}}: von {{min}} bis {{max}}, im Mittel {{mean}}.',
+  fullScreen: 'Im Vollbild zeigen',
+  export: 'Als CSV exportieren',
+  emptyTitle: 'Keine Messwerte in diesem Zeitraum',
+  emptyBody:
+    'Was ein Miner meldet, wird bei geöffneter App aufgezeichnet, mit einem Hub rund um die Uhr.',
+  noMiners: 'Der Verlauf beginnt mit deinem ersten Miner',
+  addMiner: 'Miner hinzufügen',
+  notRecording: 'Neue Messwerte werden nicht gespeichert. Gib Speicherplatz frei.',
+  failed: {
+    storage: 'Der Verlauf ließ sich nicht lesen.',
+    hub: 'Der Verlauf liegt auf deinem Hub, und der antwortet nicht.',
+  },
+};

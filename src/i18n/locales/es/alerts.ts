@@ -1,0 +1,78 @@
+import type { Translation } from '@/i18n/translation';
+
+export const alerts: Translation['alerts'] = {
+  title: 'Alertas',
+  channel: 'Alertas de mineros',
+  view: { label: 'Mostrar', events: 'Eventos', rules: 'Reglas' },
+  notifyOf: 'Avisarme de',
+  types: {
+    'block-found': { label: 'Bloque encontrado', hint: 'Aunque el minero esté silenciado' },
+    'new-best-diff': { label: 'Nueva mejor dificultad', hint: 'Se bate un récord histórico' },
+    offline: { label: 'Sin conexión', hint: '30 segundos sin respuesta' },
+    'over-temp': { label: 'Temperatura alta', hint: 'Un chip alcanza el límite' },
+    'not-hashing': { label: 'No mina', hint: '5 minutos sin trabajar' },
+    'pool-changed': { label: 'Cambio de pool', hint: 'Pool de reserva o cambio externo' },
+  },
+  offForAll: 'Desactivada para todos los mineros',
+  timing:
+    'Con Pitlamp cerrado, tu teléfono decide cada cuánto consulta a tus mineros, así que las alertas pueden llegar tarde. Un hub vigila día y noche.',
+  threshold: {
+    section: 'Temperatura',
+    label: 'Límite de temperatura',
+    field: 'Temperatura del chip',
+    forAll: 'Para mineros sin límite propio',
+    inherited: 'El mismo que para todos',
+    own: 'Propio de este minero',
+    range: 'De {{min}} a {{max}}.',
+    outOfRange: 'Escribe una temperatura de {{min}} a {{max}}.',
+    runsHot: 'Este modelo se calienta por diseño, y {{threshold}} le va bien.',
+    useShared: 'Usar {{threshold}}, como en todos',
+  },
+  miners: {
+    section: 'Por minero',
+    pick: 'Silenciar o ajustar un minero',
+    threshold: 'Límite {{threshold}}',
+    off_one: '{{count}} alerta desactivada',
+    off_other: '{{count}} alertas desactivadas',
+  },
+  mute: {
+    section: 'Silenciar',
+    note: 'Los eventos se siguen listando, y un bloque encontrado siempre se notifica.',
+    hours_one: '{{count}} hora',
+    hours_other: '{{count}} horas',
+    days_one: '{{count}} día',
+    days_other: '{{count}} días',
+    action: 'Silenciar durante {{span}}',
+    until: 'Silenciado hasta el {{time}}',
+    end: 'Reactivar',
+  },
+  test: {
+    action: 'Probar una notificación',
+    title: 'Notificación de prueba',
+    body: 'Así te informa Pitlamp sobre tus mineros.',
+    sent: 'Notificación de prueba enviada',
+    failed: 'No se pudo mostrar la notificación de prueba',
+    advice: 'Comprueba que tu teléfono permite las notificaciones de Pitlamp.',
+  },
+  permission: {
+    title: 'Notificaciones desactivadas',
+    askable: 'Permítelas para enterarte de un bloque con Pitlamp cerrado.',
+    refused:
+      'Los eventos se siguen listando aquí. Para recibir avisos, permite las notificaciones de Pitlamp en los ajustes del teléfono.',
+    allow: 'Permitir notificaciones',
+  },
+  events: {
+    section: 'Eventos anteriores',
+    emptyTitle: 'Aún no hay alertas',
+    emptyBody: 'Aquí verás los bloques, récords y problemas de tus mineros.',
+    chooseRules: 'Elegir alertas',
+    noneForMiner: 'Este minero aún no ha generado ninguna alerta.',
+    silent: 'Sin aviso',
+    undelivered: 'No entregado',
+  },
+  block: {
+    several: '¡{{count}} bloques encontrados!',
+    noticed: 'Detectado el {{time}}.',
+    seeAll: 'Ver todos',
+  },
+};

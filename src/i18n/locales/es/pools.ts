@@ -1,0 +1,47 @@
+import type { Translation } from '@/i18n/translation';
+
+export const pools: Translation['pools'] = {
+  title: 'Pools',
+  order: 'Por orden de prioridad',
+  orderHint_one: 'Toca el pool para editarlo. Este minero usa {{count}} pool.',
+  orderHint_other:
+    'Toca un pool para editarlo. Puede haber {{count}}, y se usa el primero que responde.',
+  none: 'Aún no hay pools.',
+  name: 'el pool {{number}}',
+  inUse: 'En uso',
+  tls: 'TLS',
+  add: 'Añadir pool',
+  editTitle: 'Pool {{number}}',
+  edit: 'Editar el pool {{number}}',
+  remove: 'Quitar pool',
+  review: 'Revisar pools',
+  useSaved: 'Usar los pools guardados en este teléfono',
+  useSavedHint: 'Difieren de los que tiene el minero',
+  unsupportedTitle: 'Pitlamp no puede cambiar los pools de este minero',
+  unsupportedBody: 'Hazlo desde la página del propio minero.',
+  field: { url: 'URL del pool', worker: 'Worker', password: 'Contraseña' },
+  urlHint: 'Por ejemplo, stratum+tcp://pool.example:3333',
+  workerHint: 'Normalmente tu wallet o cuenta, un punto y un nombre para el minero.',
+  passwordHint: {
+    optional: 'Opcional. La mayoría de los pools no la piden.',
+    kept: 'Déjala vacía para conservar la contraseña del pool.',
+    needed: 'Si el pool no la pide, escribe x.',
+  },
+  needsPassword: 'Falta la contraseña',
+  required: {
+    url: 'Escribe la URL del pool.',
+    worker: 'Escribe un worker.',
+    password: 'Este minero no puede conservar la contraseña con este cambio. Escríbela de nuevo.',
+  },
+  problem: {
+    scheme: 'Empieza con stratum+tcp:// o stratum+ssl://',
+    host: 'No es un nombre de host ni una dirección IP válidos.',
+    'no-port': 'Añade el puerto del pool, como :3333',
+    port: 'Termina con un puerto de 1 a 65535.',
+    'no-tls': 'Este minero no admite TLS. Usa la dirección stratum+tcp:// del pool.',
+    spaces: 'Un worker no puede llevar espacios.',
+    unprintable: 'Contiene un salto de línea u otro carácter oculto.',
+    character: 'Este minero leería mal «{{character}}», así que no se puede usar.',
+    'too-long': 'Demasiado largo: caben como máximo {{maxBytes}} bytes.',
+  },
+};

@@ -1,0 +1,81 @@
+import type { Translation } from '@/i18n/translation';
+
+export const alerts: Translation['alerts'] = {
+  title: 'Alertes',
+  channel: 'Alertes des mineurs',
+  view: { label: 'Afficher', events: 'Événements', rules: 'Règles' },
+  notifyOf: 'Me prévenir de',
+  types: {
+    'block-found': { label: 'Bloc trouvé', hint: 'Même si le mineur est en sourdine' },
+    'new-best-diff': { label: 'Nouvelle difficulté record', hint: 'Un record absolu est battu' },
+    offline: { label: 'Hors ligne', hint: '30 secondes sans réponse' },
+    'over-temp': { label: 'Température élevée', hint: 'Une puce atteint la limite' },
+    'not-hashing': { label: 'Ne mine pas', hint: '5 minutes sans activité' },
+    'pool-changed': {
+      label: 'Changement de pool',
+      hint: 'Pool de secours ou modification externe',
+    },
+  },
+  offForAll: 'Désactivée pour tous les mineurs',
+  timing:
+    'Quand Pitlamp est fermé, votre téléphone décide de la fréquence des relevés : les alertes peuvent donc tarder. Un hub surveille jour et nuit.',
+  threshold: {
+    section: 'Température',
+    label: 'Limite de température',
+    field: 'Température de la puce',
+    forAll: 'Pour les mineurs sans limite propre',
+    inherited: 'Comme pour tous les mineurs',
+    own: 'Propre à ce mineur',
+    range: 'De {{min}} à {{max}}.',
+    outOfRange: 'Saisissez une température de {{min}} à {{max}}.',
+    runsHot: 'Ce modèle chauffe par conception, et {{threshold}} lui convient.',
+    useShared: 'Utiliser {{threshold}}, comme pour tous',
+  },
+  miners: {
+    section: 'Par mineur',
+    pick: 'Sourdine ou réglage d’un mineur',
+    threshold: 'Limite {{threshold}}',
+    off_one: '{{count}} alerte désactivée',
+    off_other: '{{count}} alertes désactivées',
+  },
+  mute: {
+    section: 'Sourdine',
+    note: 'Les événements restent listés, et un bloc trouvé est toujours notifié.',
+    hours_one: '{{count}} heure',
+    hours_other: '{{count}} heures',
+    days_one: '{{count}} jour',
+    days_other: '{{count}} jours',
+    action: 'Mettre en sourdine pendant {{span}}',
+    until: 'En sourdine jusqu’au {{time}}',
+    end: 'Réactiver',
+  },
+  test: {
+    action: 'Tester une notification',
+    title: 'Notification de test',
+    body: 'Voici comment Pitlamp vous informe sur vos mineurs.',
+    sent: 'Notification de test envoyée',
+    failed: 'La notification de test n’a pas pu s’afficher',
+    advice: 'Vérifiez que votre téléphone autorise les notifications de Pitlamp.',
+  },
+  permission: {
+    title: 'Notifications désactivées',
+    askable: 'Autorisez-les pour être averti d’un bloc quand Pitlamp est fermé.',
+    refused:
+      'Les événements restent listés ici. Pour être averti, autorisez les notifications de Pitlamp dans les réglages du téléphone.',
+    allow: 'Autoriser les notifications',
+  },
+  events: {
+    section: 'Événements passés',
+    emptyTitle: 'Aucune alerte pour l’instant',
+    emptyBody: 'Les blocs, records et problèmes de vos mineurs s’afficheront ici.',
+    chooseRules: 'Choisir vos alertes',
+    noneForMiner: 'Ce mineur n’a encore déclenché aucune alerte.',
+    silent: 'Silencieux',
+    undelivered: 'Non remis',
+  },
+  block: {
+    several: '{{count}} blocs trouvés !',
+    noticed: 'Détecté le {{time}}.',
+    seeAll: 'Tout voir',
+  },
+};

@@ -1,0 +1,78 @@
+import type { Translation } from '@/i18n/translation';
+
+export const alerts: Translation['alerts'] = {
+  title: 'Alertas',
+  channel: 'Alertas dos mineradores',
+  view: { label: 'Mostrar', events: 'Eventos', rules: 'Regras' },
+  notifyOf: 'Avisar sobre',
+  types: {
+    'block-found': { label: 'Bloco encontrado', hint: 'Mesmo com o minerador silenciado' },
+    'new-best-diff': { label: 'Nova melhor dificuldade', hint: 'Um recorde histórico é batido' },
+    offline: { label: 'Offline', hint: '30 segundos sem resposta' },
+    'over-temp': { label: 'Temperatura alta', hint: 'Um chip atinge o limite' },
+    'not-hashing': { label: 'Sem minerar', hint: '5 minutos sem trabalhar' },
+    'pool-changed': { label: 'Troca de pool', hint: 'Pool reserva ou alteração externa' },
+  },
+  offForAll: 'Desativado para todos os mineradores',
+  timing:
+    'Com o Pitlamp fechado, o telefone decide com que frequência consulta seus mineradores, e os alertas podem atrasar. Um hub monitora dia e noite.',
+  threshold: {
+    section: 'Temperatura',
+    label: 'Limite de temperatura',
+    field: 'Temperatura do chip',
+    forAll: 'Para mineradores sem limite próprio',
+    inherited: 'O mesmo de todos',
+    own: 'Só deste minerador',
+    range: 'De {{min}} a {{max}}.',
+    outOfRange: 'Digite uma temperatura de {{min}} a {{max}}.',
+    runsHot: 'Este modelo trabalha quente por projeto, e {{threshold}} é adequado.',
+    useShared: 'Usar {{threshold}}, como em todos',
+  },
+  miners: {
+    section: 'Por minerador',
+    pick: 'Silenciar ou ajustar um minerador',
+    threshold: 'Limite {{threshold}}',
+    off_one: '{{count}} alerta desativado',
+    off_other: '{{count}} alertas desativados',
+  },
+  mute: {
+    section: 'Silenciar',
+    note: 'Os eventos continuam listados, e um bloco encontrado sempre é notificado.',
+    hours_one: '{{count}} hora',
+    hours_other: '{{count}} horas',
+    days_one: '{{count}} dia',
+    days_other: '{{count}} dias',
+    action: 'Silenciar por {{span}}',
+    until: 'Silenciado até {{time}}',
+    end: 'Reativar',
+  },
+  test: {
+    action: 'Testar uma notificação',
+    title: 'Notificação de teste',
+    body: 'É assim que o Pitlamp avisa sobre seus mineradores.',
+    sent: 'Notificação de teste enviada',
+    failed: 'Não foi possível mostrar a notificação de teste',
+    advice: 'Confira se o telefone permite notificações do Pitlamp.',
+  },
+  permission: {
+    title: 'Notificações desativadas',
+    askable: 'Permita-as para saber de um bloco com o Pitlamp fechado.',
+    refused:
+      'Os eventos continuam listados aqui. Para receber avisos, permita as notificações do Pitlamp nos ajustes do telefone.',
+    allow: 'Permitir notificações',
+  },
+  events: {
+    section: 'Eventos anteriores',
+    emptyTitle: 'Nenhum alerta ainda',
+    emptyBody: 'Blocos, recordes e problemas dos seus mineradores aparecerão aqui.',
+    chooseRules: 'Escolher alertas',
+    noneForMiner: 'Este minerador ainda não gerou nenhum alerta.',
+    silent: 'Sem aviso',
+    undelivered: 'Não entregue',
+  },
+  block: {
+    several: '{{count}} blocos encontrados!',
+    noticed: 'Detectado em {{time}}.',
+    seeAll: 'Ver todos',
+  },
+};

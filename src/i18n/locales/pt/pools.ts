@@ -1,0 +1,47 @@
+import type { Translation } from '@/i18n/translation';
+
+export const pools: Translation['pools'] = {
+  title: 'Pools',
+  order: 'Por ordem de prioridade',
+  orderHint_one: 'Toque na pool para editá-la. Este minerador usa {{count}} pool.',
+  orderHint_other:
+    'Toque em uma pool para editá-la. Pode haver {{count}}, e vale a primeira que responder.',
+  none: 'Nenhuma pool ainda.',
+  name: 'a pool {{number}}',
+  inUse: 'Em uso',
+  tls: 'TLS',
+  add: 'Adicionar pool',
+  editTitle: 'Pool {{number}}',
+  edit: 'Editar a pool {{number}}',
+  remove: 'Remover',
+  review: 'Revisar pools',
+  useSaved: 'Usar as pools salvas neste telefone',
+  useSavedHint: 'São diferentes das que o minerador tem',
+  unsupportedTitle: 'O Pitlamp não pode alterar as pools deste minerador',
+  unsupportedBody: 'Use a página do próprio minerador.',
+  field: { url: 'URL da pool', worker: 'Worker', password: 'Senha' },
+  urlHint: 'Por exemplo, stratum+tcp://pool.example:3333',
+  workerHint: 'Em geral, sua carteira ou conta, um ponto e um nome para o minerador.',
+  passwordHint: {
+    optional: 'Opcional. A maioria das pools não pede.',
+    kept: 'Deixe em branco para manter a senha da pool.',
+    needed: 'Se a pool não pedir senha, digite x.',
+  },
+  needsPassword: 'Falta a senha',
+  required: {
+    url: 'Digite a URL da pool.',
+    worker: 'Digite um worker.',
+    password: 'Este minerador não consegue manter a senha nesta alteração. Digite-a de novo.',
+  },
+  problem: {
+    scheme: 'Comece com stratum+tcp:// ou stratum+ssl://',
+    host: 'Não é um nome de host nem um endereço IP válido.',
+    'no-port': 'Inclua a porta da pool, como :3333',
+    port: 'Termine com uma porta de 1 a 65535.',
+    'no-tls': 'Este minerador não aceita TLS. Use o endereço stratum+tcp:// da pool.',
+    spaces: 'Um worker não pode ter espaços.',
+    unprintable: 'Há uma quebra de linha ou outro caractere oculto.',
+    character: 'Este minerador leria “{{character}}” errado, por isso não pode ser usado.',
+    'too-long': 'Longo demais: cabem no máximo {{maxBytes}} bytes.',
+  },
+};
