@@ -14,6 +14,7 @@ import { t } from 'i18next';
 
 import { minerFailureText } from '@/i18n/failures';
 import { useLocale } from '@/i18n/locale';
+import { modeText } from '@/i18n/modeText';
 
 const FORMATS = {
   frequencyMhz: 'frequency',
@@ -30,9 +31,6 @@ export const rangeText = (key: NumberKey, { min, max }: Range) => ({
   min: numberText(key, min),
   max: numberText(key, max),
 });
-
-/** A mode keeps the name that the miner's maker gave it. */
-export const modeText = (name: string) => name.charAt(0).toUpperCase() + name.slice(1);
 
 function fanText({ fanMode, fanPct }: Settings): string {
   if (fanMode === 'auto') return t('controls.value.auto');

@@ -13,7 +13,8 @@ import { FormField } from '@/components/FormField';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import type { SettingsForm } from '@/hooks/useSettingsForm';
-import { modeText, rangeText, settingText } from '@/i18n/controlText';
+import { rangeText, settingText } from '@/i18n/controlText';
+import { modeText } from '@/i18n/modeText';
 
 const UNITS = { frequencyMhz: 'MHz', coreVoltageMv: 'mV', powerTargetW: 'W', fanPct: '%' };
 
