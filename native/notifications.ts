@@ -55,7 +55,7 @@ export const notifications: NotificationService = {
     // This rejects in a build that has no push credentials.
     const token = await Notifications.getDevicePushTokenAsync().catch(() => null);
     return token?.type === 'ios' || token?.type === 'android'
-      ? { platform: token.type, token: token.data }
+      ? { platform: token.type, token: String(token.data) }
       : null;
   },
 

@@ -77,5 +77,3 @@ export async function createHousehold() {
     },
   };
 }
-
-export type Household = Awaited<ReturnType<typeof createHousehold>>;

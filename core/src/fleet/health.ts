@@ -31,7 +31,7 @@ const BADGE_TONES = {
   'rejected-shares': 'caution',
 } as const satisfies Record<string, HealthTone>;
 
-export type BadgeKind = keyof typeof BADGE_TONES;
+type BadgeKind = keyof typeof BADGE_TONES;
 
 export interface MinerHealth {
   /** For the status dot. */

@@ -28,7 +28,7 @@ export const minerSchema = z.object({
 });
 export type Miner = z.infer<typeof minerSchema>;
 
-export const readingSchema = measuresSchema.extend({ minerId: z.string(), takenAt: z.number() });
+const readingSchema = measuresSchema.extend({ minerId: z.string(), takenAt: z.number() });
 export type Reading = z.infer<typeof readingSchema>;
 
 /** The part of a miner that changes with each poll. */

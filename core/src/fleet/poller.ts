@@ -13,7 +13,7 @@ const MAX_SILENT_AT_ONCE = 32;
 /** How long a result waits for slower ones, so that a round is shown and stored in one go. */
 const BATCH_MS = SECOND_MS;
 
-export interface Round {
+interface Round {
   stint: number;
   signal: AbortSignal;
   /** Nobody is looking, so results wait for the end of the round. */

@@ -17,7 +17,7 @@ import {
   type Snapshot,
 } from './snapshot';
 
-export type Edited = Result<Snapshot, FleetFailure>;
+type Edited = Result<Snapshot, FleetFailure>;
 
 /** Leaves room for a number after a name that is taken. */
 const MAX_STEM_LENGTH = MAX_NAME_LENGTH - 5;

@@ -36,6 +36,11 @@ describe('by the counter', () => {
       expect(miner.read(found(1, { uptimeS: 600 }))).toEqual(BLOCK);
     }
   );
+
+  it('nor does a reboot so long ago that only the best share shows it', () => {
+    const miner = judging(found(1, { sessionBestDiff: 9e12 }), { algorithm: 'scrypt' });
+    expect(miner.read({ sessionBestDiff: 7e12, uptimeS: 900_000 })).toEqual(BLOCK);
+  });
 });
 
 describe('by the best share', () => {

@@ -20,7 +20,9 @@ function countedBlocks(before: Blocks, share: Share | null, seen: Observation) {
   if (!blockFound) return 0;
   // A reboot clears the flag, so it is up for a new block even if the counter is no higher.
   const counterFell = counter !== null && counter < (before.counter ?? 0);
-  if ((seen.rebooted || counterFell) && (!share || isNewShare(share, before, true))) return 1;
+  const shareFell = !!share?.difficulty && !!before.sessionBest && beats(before.sessionBest, share);
+  const isNewSession = seen.rebooted || counterFell || shareFell;
+  if (isNewSession && (!share || isNewShare(share, before, true))) return 1;
   return Number(counter === null && before.counter === null && !before.flag);
 }
 
