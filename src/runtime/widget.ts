@@ -1,7 +1,7 @@
 /** Keeps the home screen widget up to date with the fleet and the user's choices. */
 import type { Fleet } from '@pitlamp/core/fleet/fleet';
 import { SECOND_MS } from '@pitlamp/core/time';
-import { buildWidgetModel } from '@pitlamp/core/widget/model';
+import { buildWidgetModel, updatedLabel } from '@pitlamp/core/widget/model';
 
 import { useLocale } from '@/i18n/locale';
 import { sayOnWidget } from '@/i18n/widgetFace';
@@ -25,7 +25,7 @@ export function createWidgetFeed({ services: { clock, widget }, fleet }: Parts) 
       format: useLocale.getState().format,
       say: sayOnWidget,
     });
-    const json = JSON.stringify(model);
+    const json = JSON.stringify([model, updatedLabel(model, clock.now())]);
     if (json === handedOver) return;
     handedOver = json;
     // The widget keeps its last model, with that model's time, and the next change tries again.
