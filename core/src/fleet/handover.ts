@@ -70,6 +70,8 @@ export function createHandover({ ledger, keyring, outbox, watch, newId }: Parts)
       await ledger.note((before) => withReplica(before, replica, shouldNotify));
       const gone = miners.filter(({ id }) => !ledger.current().dossiers.has(id));
       for (const { id } of gone) await keyring.write(id, null);
+      // While a hub watches, logins are edited without this engine.
+      keyring.reload();
       await outbox.sendReady();
       return ledger.state.getState().storageFailed ? fail({ reason: 'storage' }) : done;
     },

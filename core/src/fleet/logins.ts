@@ -15,13 +15,16 @@ export const writeLogin = (secrets: SecretStore, minerId: string, login: Login |
 
 /** The engine's view of the logins. A keychain is too slow to ask at every poll. */
 export function createKeyring(secrets: SecretStore) {
-  const known = new Map<string, Login>();
+  const known = new Map<string, Login | null>();
   return {
     /** A keychain that cannot be read now gives no login, and is asked again next time. */
     async read(minerId: string) {
-      const login = known.get(minerId) ?? (await readLogin(secrets, minerId).catch(() => null));
-      if (login) known.set(minerId, login);
-      return login;
+      try {
+        if (!known.has(minerId)) known.set(minerId, await readLogin(secrets, minerId));
+        return known.get(minerId) ?? null;
+      } catch {
+        return null;
+      }
     },
     /** Tells whether it was stored. */
     async write(minerId: string, login: Login | null) {
