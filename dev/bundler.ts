@@ -8,6 +8,7 @@ import { spawnExpo } from './expo';
 import { listen } from './listen';
 
 const RETRY_MS = 250;
+const CHATTER = /^\s*$|\[expo-iap\]|EXPO_NO_WEB_SETUP/;
 
 export async function startBundler() {
   const { port, close } = await listen(createServer());
@@ -15,10 +16,12 @@ export async function startBundler() {
   const url = `http://localhost:${port}`;
   const expo = spawnExpo(['start', 'dev', '--web', '--localhost', '--port', String(port)]);
   const exited = once(expo, 'exit');
-  // Its own address would only mislead: the app does not work there, without the bridge.
-  createInterface(expo.stdout).on('line', (line) => {
-    if (line.trim() && !line.includes(`:${port}`)) console.log(line);
-  });
+  for (const output of [expo.stdout, expo.stderr]) {
+    createInterface(output).on('line', (line) => {
+      // Its own address would only mislead: the app does not work there, without the bridge.
+      if (!CHATTER.test(line) && !line.includes(`:${port}`)) console.log(line);
+    });
+  }
 
   async function page(): Promise<string> {
     const reply = await fetch(url).catch(() => null);
@@ -31,7 +34,10 @@ export async function startBundler() {
     /** Resolves once the app has been bundled, so that the first visit is not a blank page. */
     async bundled() {
       const [, script = ''] = /<script src="([^"]+)"/.exec(await page()) ?? [];
-      await (await fetch(new URL(script, url))).arrayBuffer();
+      const bundle = new URL(script, url);
+      // Takes in the screens that the app loads later, too.
+      bundle.searchParams.set('lazy', 'false');
+      await (await fetch(bundle)).arrayBuffer();
     },
     stop: () => expo.kill(),
   };

@@ -20,7 +20,7 @@ export const spawnExpo = (args: string[]) =>
   spawn(process.execPath, [CLI, ...args], {
     cwd: PROJECT_ROOT,
     env: { ...process.env, ...OFFLINE },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
 
 /** Runs a command to its end. A failure rejects with what the command printed. */

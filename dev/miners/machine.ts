@@ -36,6 +36,7 @@ interface Faults {
 type Readings = ReturnType<typeof simulate> &
   Record<'uptimeS' | 'sharesAccepted' | 'sharesRejected', number>;
 
+const FIRST_UPTIME_MS = 26 * HOUR_MS;
 const SECONDS_PER_SHARE = 12;
 let lastSerial = 0;
 
@@ -80,6 +81,8 @@ export class Machine {
   readonly writes: { command: string; payload: unknown }[] = [];
   private readonly wobble: number;
   private bootedAtMs: number;
+  /** How much of the uptime, up to the last read, earned no shares. */
+  private idle = { forS: 0, readAtS: FIRST_UPTIME_MS / SECOND_MS };
 
   constructor(model: Rating & { name: string }, options: MachineOptions = {}) {
     this.clock = options.clock ?? systemClock;
@@ -92,7 +95,7 @@ export class Machine {
     this.pools = options.pools ?? poolsOf(this.hostname);
     this.rebootMs = options.rebootMs ?? 15 * SECOND_MS;
     this.wobble = options.wobble ?? 0;
-    this.bootedAtMs = this.clock.elapsedMs() - 26 * HOUR_MS;
+    this.bootedAtMs = this.clock.elapsedMs() - FIRST_UPTIME_MS;
   }
 
   /** While it reboots, it answers nothing. */
@@ -108,11 +111,14 @@ export class Machine {
   read(): Readings {
     const uptimeS = Math.max(0, Math.floor((this.clock.elapsedMs() - this.bootedAtMs) / SECOND_MS));
     const drift = (Math.sin(uptimeS / 7 + this.serial) + Math.sin(uptimeS / 97)) / 2;
+    if (!this.isMining) this.idle.forS += uptimeS - this.idle.readAtS;
+    this.idle.readAtS = uptimeS;
+    const shares = (uptimeS - this.idle.forS) / SECONDS_PER_SHARE;
     return {
       ...simulate(this.rating, this.running, this.isMining ? 1 + this.wobble * drift : 0),
       uptimeS,
-      sharesAccepted: Math.floor(uptimeS / SECONDS_PER_SHARE),
-      sharesRejected: Math.floor(uptimeS / SECONDS_PER_SHARE / 600),
+      sharesAccepted: Math.floor(shares),
+      sharesRejected: Math.floor(shares / 600),
       ...this.pinned,
     };
   }
@@ -131,6 +137,7 @@ export class Machine {
   reboot() {
     this.bootedAtMs = this.clock.elapsedMs() + this.rebootMs;
     this.rebootCount += 1;
+    this.idle = { forS: 0, readAtS: 0 };
     this.running = { ...this.settings };
     this.paused = false;
     this.sessionBestDiff = 0;

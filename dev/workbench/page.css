@@ -90,12 +90,13 @@ img {
   margin-top: 8px;
 }
 button {
-  padding: 5px 10px;
+  padding: 5px 9px;
   border: 1px solid #444;
   border-radius: 6px;
   background: #1c1c1c;
   color: inherit;
   font: inherit;
+  font-size: 13px;
   cursor: pointer;
 }
 button:hover {

@@ -17,25 +17,25 @@ const keyedActions = (panel: Panel) =>
     ((row ?? panel).actions ?? []).map((action) => [actionKey(panel, row, action), action] as const)
   );
 
+const panelsOf = async (parts: Part[]) =>
+  (await Promise.all(parts.map(async (part) => part.panels?.() ?? []))).flat();
+
+const columnView = async (parts: Part[]) =>
+  html`<div>${(await panelsOf(parts)).map(panelView)}</div>`;
+
 export function workbenchRoutes(parts: Part[], guard: Guard) {
-  const panels = async () =>
-    (await Promise.all(parts.map(async (part) => part.panels?.() ?? []))).flat();
+  const half = Math.ceil(parts.length / 2);
+  const columns = [parts.slice(0, half), parts.slice(half)];
 
   return new Hono()
     .get('/', async (c) => c.html(guard.withToken(await readFile(fileOf('page.html'), 'utf8'))))
     .get('/page.css', serveStatic({ path: fileOf('page.css') }))
-    .get('/panels', async (c) => {
-      const [first, ...rest] = (await panels()).map(panelView);
-      return c.html(
-        html`<div>${first}</div>
-          <div>${rest}</div>`
-      );
-    })
+    .get('/panels', async (c) => c.html(html`${await Promise.all(columns.map(columnView))}`))
     .post('/actions', async (c) => {
       if (!guard.isOwnPage(c.req.header(), c.req.query('token'))) {
         return c.text('This page is from an earlier run. Reload it.', 403);
       }
-      const action = new Map((await panels()).flatMap(keyedActions)).get(await c.req.text());
+      const action = new Map((await panelsOf(parts)).flatMap(keyedActions)).get(await c.req.text());
       if (!action) return c.text('That action is no longer on offer.', 404);
       await action.run();
       return c.body(null, 204);

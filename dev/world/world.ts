@@ -34,18 +34,17 @@ async function startParts(context: WorldContext, started: Part[]) {
     started.push(part);
     return part;
   };
-  const miners = add(startMiners(context));
-  const network = add(startNetwork(context));
   const coins = add(await startCoins(context));
+  // In the order of the workbench, whose second column begins with the phone's network.
   return {
-    miners,
-    network,
+    miners: add(startMiners(context)),
+    widget: add(startWidget(context)),
+    notifications: add(startNotifications(context)),
+    history: add(await startHistory(context)),
     coins,
+    network: add(startNetwork(context)),
     backend: add(await startBackend(context, coins)),
     hub: add(await startDevHub(context)),
-    history: add(await startHistory(context)),
-    notifications: add(startNotifications(context)),
-    widget: add(startWidget(context)),
     secrets: add(startSecrets(context)),
   };
 }
@@ -71,7 +70,7 @@ export async function startWorld(options: Options) {
   try {
     await mkdir(dataDir, { recursive: true });
     const parts = await startParts(context, started);
-    front.serve(started, options.app);
+    front.serve(Object.values(parts), options.app);
     return { ...context, ...parts, stop };
   } catch (error) {
     await stop();

@@ -40,6 +40,10 @@ export function driveApp(page: Page, world: World) {
   const { transport } = world.lan.atHome;
   const client = createMinerClient({ transport, clock: world.clock, drivers: DRIVERS });
 
+  /** The page reloads itself if the one before it still had the database. */
+  const started = () =>
+    expect(() => page.evaluate(async () => void (await pitlamp()))).toPass({ timeout: 60_000 });
+
   /** Adds a miner that is already plugged in. */
   async function addMiner(plugged: PluggedMiner, name?: string) {
     const found = await probe(client, { host: plugged.host, ...USUAL_PORTS });
@@ -60,7 +64,7 @@ export function driveApp(page: Page, world: World) {
     async open(path = '/', { onboarded = true, preferences, tier }: Scene = {}) {
       if (onboarded) await page.addInitScript(seedPreferences, { ...preferences, onboarded });
       await page.goto(world.origin + path);
-      await page.evaluate(async () => void (await pitlamp()));
+      await started();
       if (tier) await world.backend.setTier(tier);
     },
     /** Plugs in new stand-ins and adds them, in order. */
@@ -77,6 +81,7 @@ export function driveApp(page: Page, world: World) {
     async wakeInBackground() {
       await page.addInitScript(hideIfAsked);
       await page.goto(`${world.origin}/settings?hidden`);
+      await started();
       await page.evaluate('pitlampBackgroundTask()');
     },
     /** One round of polls now, stored and alerted on. */

@@ -9,7 +9,7 @@ interface Fixtures {
   /** `test.use({ runs: { backend: true } })` starts that server for the tests in its scope. */
   runs: { backend?: boolean; hub?: boolean };
   world: TestWorld;
-  app: ReturnType<typeof driveApp> & ReturnType<typeof controlTime>;
+  app: ReturnType<typeof driveApp> & Awaited<ReturnType<typeof controlTime>>;
   /** A test that causes an error on purpose takes it out of this list. */
   consoleErrors: string[];
 }
@@ -26,8 +26,7 @@ export const test = base.extend<Fixtures>({
   },
   baseURL: ({ world }, provide) => provide(world.origin),
   async app({ page, world }, provide) {
-    await page.clock.install();
-    await provide({ ...driveApp(page, world), ...controlTime(page, world) });
+    await provide({ ...driveApp(page, world), ...(await controlTime(page, world)) });
   },
   consoleErrors: [
     async ({ context }, provide) => {

@@ -13,7 +13,25 @@ const PATIENCE_MS = 3000;
 const parse = ({ payload }: { payload: string | Buffer }) =>
   JSON.parse(String(payload)) as { id?: number; input?: { host?: string } | null };
 
-export function controlTime(page: Page, world: TestWorld) {
+/** Runs in the page. Its database is in a worker, which answers each message with one. */
+function countQueries() {
+  const queries = { open: 0 };
+  class CountingWorker extends Worker {
+    constructor(...given: ConstructorParameters<typeof Worker>) {
+      super(...given);
+      this.addEventListener('message', () => (queries.open -= 1));
+    }
+    override postMessage(message: unknown) {
+      queries.open += 1;
+      super.postMessage(message);
+    }
+  }
+  Object.assign(window, { queries, Worker: CountingWorker });
+}
+
+export async function controlTime(page: Page, world: TestWorld) {
+  await page.clock.install();
+  await page.addInitScript(countQueries);
   const awaited = new Set<unknown>();
   let sentCount = 0;
   const expectAnswer = (to: unknown) => {
@@ -39,8 +57,8 @@ export function controlTime(page: Page, world: TestWorld) {
       await setTimeout(1);
       await world.minersSettled();
       // A trip through the page lets it send whatever the last answer led to.
-      await page.evaluate('0');
-      if (quietSince === sentCount) return;
+      const isQuerying = await page.evaluate('window.queries?.open > 0');
+      if (quietSince === sentCount && !isQuerying) return;
     }
     awaited.clear();
   }
