@@ -22,6 +22,7 @@ const { data: settings, error } = settingsSchema.safeParse(Object.fromEntries(gi
 if (!settings) throw new Error(z.prettifyError(error));
 
 const APP_ID = settings.PITLAMP_APP_ID;
+const TRANSLATED = ['de', 'es', 'fr', 'pt'];
 const GROUND = '#0a0a0a';
 const WIDGET = { name: 'Fleet', description: 'Your totals and up to three miners.' };
 
@@ -77,7 +78,7 @@ const plugins: ExpoConfig['plugins'] = [
       recordAudioAndroid: false,
     },
   ],
-  ['expo-localization', { supportedLocales: ['en', 'de', 'es', 'fr', 'pt'] }],
+  ['expo-localization', { supportedLocales: ['en', ...TRANSLATED] }],
   ['expo-notifications', { icon: './assets/notification-icon.png', defaultChannel: 'alerts' }],
   ['expo-secure-store', { faceIDPermission: false }],
   [
@@ -120,6 +121,7 @@ export default {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   backgroundColor: GROUND,
+  locales: Object.fromEntries(TRANSLATED.map((code) => [code, `./native/locales/${code}.json`])),
   extra: { backendUrl: settings.PITLAMP_BACKEND_URL },
   ios,
   android,

@@ -22,7 +22,7 @@ const namesOf = (elements) => elements.map(({ $ }) => $['android:name']);
 
 beforeAll(async () => {
   scratch = await mkdtemp(join(tmpdir(), 'pitlamp-prebuild-'));
-  for (const path of ['package.json', 'app.config.ts', 'assets', 'modules']) {
+  for (const path of ['package.json', 'app.config.ts', 'assets', 'modules', 'native/locales']) {
     await cp(join(PROJECT_ROOT, path), join(scratch, path), { recursive: true });
   }
   await symlink(join(PROJECT_ROOT, 'node_modules'), join(scratch, 'node_modules'));
