@@ -56,3 +56,8 @@ test('an uptime drops the units that it does not reach', () => {
     '3d 4h 12m',
   ]);
 });
+
+test('an uptime shortens days as the language does', () => {
+  expect(createFormat('de-AT').uptime(274_320)).toBe('3T 4h 12m');
+  expect(createFormat('fr').uptime(274_320)).toBe('3j 4h 12m');
+});

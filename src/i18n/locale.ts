@@ -1,13 +1,5 @@
 /** Keeps words, figures and dates in the language and units that the user chose. */
-// Hermes has no plural rules of its own.
-import '@formatjs/intl-pluralrules/polyfill.js';
-import '@formatjs/intl-pluralrules/locale-data/de.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/es.js';
-import '@formatjs/intl-pluralrules/locale-data/fr.js';
-import '@formatjs/intl-pluralrules/locale-data/pt.js';
-
-import { createFormat, LANGUAGES, type Language } from '@pitlamp/core/format';
+import { createFormat, LANGUAGES, type Format, type Language } from '@pitlamp/core/format';
 import { SECOND_MS } from '@pitlamp/core/time';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { Locale } from 'date-fns/locale';
@@ -41,8 +33,8 @@ const PACKS: Record<Language, () => Promise<{ words: object; dateLocale: Locale 
   pt: () => import('@/i18n/locales/pt'),
 };
 
-export const useLocale = create(() => ({
-  language: 'en' as Language,
+export const useLocale = create<{ language: Language; format: Format; dateLocale: Locale }>(() => ({
+  language: 'en',
   format: createFormat('en'),
   dateLocale: enUS,
 }));

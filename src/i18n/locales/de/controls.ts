@@ -2,7 +2,7 @@ import type { Translation } from '@/i18n/translation';
 
 export const controls: Translation['controls'] = {
   title: 'Steuerung',
-  now: 'Jetzt {{value}}',
+  now: 'Jetzt: {{value}}',
   stock: 'ab Werk',
   custom: {
     frequencyMhz: 'Eigene Frequenz',
