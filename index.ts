@@ -1,4 +1,6 @@
 /** The phone's entry: the app and its background task, on the real device services. */
+import './native/pluralRules';
+
 import { registerRootComponent } from 'expo';
 
 import { runBackgroundRound } from '@/runtime/background';
