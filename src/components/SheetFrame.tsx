@@ -8,15 +8,16 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { ThemeScope } from '@/components/Theme';
+import { useModalTurn } from '@/hooks/useModalTurn';
 
 const MOTION = { duration: 150 };
 
@@ -59,8 +60,15 @@ interface Props extends PropsWithChildren {
 export function SheetFrame({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const hasTurn = useModalTurn();
+  // The keyboard of the screen below would cover the sheet, or spring back up after it.
+  useEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
+      visible={hasTurn}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

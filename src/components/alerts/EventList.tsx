@@ -66,6 +66,7 @@ export function EventList({ events, empty, children }: Props) {
     <FlashList
       data={events}
       keyExtractor={({ id }) => id}
+      keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<View className="gap-5 px-4 pb-3 pt-4">{children}</View>}
       ListEmptyComponent={empty}
