@@ -1,4 +1,5 @@
 /** All text, by its role on the screen. */
+import { createContext, useContext } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 const VARIANTS = {
@@ -24,6 +25,16 @@ const TONES = {
   danger: 'text-danger',
 };
 
+/** How far the system's text size may enlarge text. iOS would go on to over three times. */
+const MAX_SCALE = 2;
+const MAX_SCALE_OF_LARGE: Partial<Record<keyof typeof VARIANTS, number>> = {
+  title: 1.5,
+  headline: 1.25,
+};
+
+/** True inside a picture, whose frame cannot grow with the system's text size. */
+export const FixedTextSize = createContext(false);
+
 export type Tone = keyof typeof TONES;
 
 interface Props extends TextProps {
@@ -33,5 +44,12 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', tone, className = '', ...props }: Props) {
   const color = TONES[tone ?? (variant === 'label' ? 'muted' : 'text')];
-  return <NativeText className={`${VARIANTS[variant]} ${color} ${className}`} {...props} />;
+  return (
+    <NativeText
+      allowFontScaling={!useContext(FixedTextSize)}
+      maxFontSizeMultiplier={MAX_SCALE_OF_LARGE[variant] ?? MAX_SCALE}
+      className={`${VARIANTS[variant]} ${color} ${className}`}
+      {...props}
+    />
+  );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Logo } from '@/components/Logo';
-import { Text } from '@/components/Text';
+import { FixedTextSize, Text } from '@/components/Text';
 import { Figure } from '@/components/Tile';
 import { useFleet } from '@/hooks/useFleet';
 import { useFormat, useNow } from '@/hooks/useFormat';
@@ -19,28 +19,30 @@ export function FleetPoster({ ref }: { ref: Ref<View> }) {
   return (
     // Android can capture a view only if it has not been flattened away.
     <View ref={ref} collapsable={false} className="aspect-square justify-between bg-page p-6">
-      <View className="flex-row items-center gap-2">
-        <Logo size={36} />
-        <View className="shrink">
-          <Text variant="heading">{t('common.appName')}</Text>
-          <Text variant="small" tone="muted">
-            {t('dashboard.share.heading')}
-          </Text>
+      <FixedTextSize value>
+        <View className="flex-row items-center gap-2">
+          <Logo size={36} />
+          <View className="shrink">
+            <Text variant="heading">{t('common.appName')}</Text>
+            <Text variant="small" tone="muted">
+              {t('dashboard.share.heading')}
+            </Text>
+          </View>
         </View>
-      </View>
-      <Figure
-        headline
-        label={t('dashboard.totals.hashrate')}
-        value={ifReported(headline.hashrateThs, format.hashrate)}
-      />
-      <Figure
-        headline
-        label={t('detail.readings.bestDiff')}
-        value={ifReported(headline.bestDiff, format.difficulty)}
-      />
-      <Text variant="small" tone="muted">
-        {factLine(t('dashboard.minerCount', { count: minerCount }), today)}
-      </Text>
+        <Figure
+          headline
+          label={t('dashboard.totals.hashrate')}
+          value={ifReported(headline.hashrateThs, format.hashrate)}
+        />
+        <Figure
+          headline
+          label={t('detail.readings.bestDiff')}
+          value={ifReported(headline.bestDiff, format.difficulty)}
+        />
+        <Text variant="small" tone="muted">
+          {factLine(t('dashboard.minerCount', { count: minerCount }), today)}
+        </Text>
+      </FixedTextSize>
     </View>
   );
 }
