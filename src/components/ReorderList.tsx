@@ -1,5 +1,5 @@
 /** A list that is put in order by dragging a handle, or with up and down buttons. */
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +7,16 @@ import Sortable from 'react-native-sortables';
 
 import { IconButton } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { Screen } from '@/components/Screen';
+
+/** The screen for such a list. On Android, a scroller outside the gesture root steals the drag. */
+export function ReorderScreen(props: ComponentProps<typeof Screen>) {
+  return (
+    <GestureHandlerRootView>
+      <Screen {...props} />
+    </GestureHandlerRootView>
+  );
+}
 
 interface Props<Item> {
   items: Item[];

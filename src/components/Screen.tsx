@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/Button';
@@ -61,12 +61,14 @@ interface BodyProps extends PropsWithChildren {
 /** The scrolling column. A screen with `scroll={false}` can put one in each of its panes. */
 export function ScreenBody({ onRefresh, children }: BodyProps) {
   const pull = usePullToRefresh(onRefresh);
+  // On Android the control wraps the content, which would lose its state if that came or went.
+  const hasControl = !!onRefresh || Platform.OS === 'android';
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"
-      refreshControl={onRefresh && <RefreshControl {...pull} />}
+      refreshControl={hasControl ? <RefreshControl enabled={!!onRefresh} {...pull} /> : undefined}
     >
       <View className={`${column()} grow gap-5 p-4`}>{children}</View>
     </ScrollView>

@@ -6,8 +6,7 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
-import { ReorderList } from '@/components/ReorderList';
-import { Screen } from '@/components/Screen';
+import { ReorderList, ReorderScreen } from '@/components/ReorderList';
 import { Text } from '@/components/Text';
 import { useFleet } from '@/hooks/useFleet';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -46,7 +45,7 @@ export function ArrangeScreen() {
   );
 
   return (
-    <Screen title={t('dashboard.arrange.title')}>
+    <ReorderScreen title={t('dashboard.arrange.title')}>
       <Text variant="caption" tone="muted">
         {t('dashboard.arrange.hint')}
       </Text>
@@ -66,6 +65,6 @@ export function ArrangeScreen() {
         renderItem={renderMiner}
         onReorder={(next) => order.mutate(next)}
       />
-    </Screen>
+    </ReorderScreen>
   );
 }
