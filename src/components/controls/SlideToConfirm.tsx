@@ -1,5 +1,6 @@
 /** Confirms by a slide, which a stray tap cannot do, or by a button for those who cannot slide. */
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -26,6 +27,13 @@ export function SlideToConfirm({ onConfirm }: { onConfirm: () => unknown }) {
   const offset = useSharedValue(0);
   const thumbStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
+  // From iOS 26 on, a swipe to the right anywhere on a screen goes back.
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: undefined });
+  }, [navigation]);
+
   function confirm() {
     buzz('warning');
     onConfirm();
@@ -43,7 +51,7 @@ export function SlideToConfirm({ onConfirm }: { onConfirm: () => unknown }) {
     <GestureHandlerRootView style={{ flexGrow: 0 }}>
       <View
         aria-hidden
-        className="flex-row items-center rounded-full border border-danger/50 bg-card p-1"
+        className="mx-3 flex-row items-center rounded-full border border-danger/50 bg-card p-1"
         onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - THUMB_ROOM)}
       >
         <GestureDetector gesture={slide}>

@@ -19,6 +19,7 @@ import { ReachNotice } from '@/components/controls/Notices';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { EmptyState, LockedState } from '@/components/EmptyState';
 import { PoolListEditor } from '@/components/pools/PoolListEditor';
+import { ReorderScreen } from '@/components/ReorderList';
 import { Screen } from '@/components/Screen';
 import type { BulkOrder } from '@/hooks/useBulkRun';
 import { useFleet } from '@/hooks/useFleet';
@@ -65,7 +66,7 @@ function BulkChange({ miners }: { miners: Miner[] }) {
   );
 
   return (
-    <Screen title={t('controls.bulk.title')} footer={footer}>
+    <ReorderScreen title={t('controls.bulk.title')} footer={footer}>
       <ReachNotice />
       <Section title={t('controls.bulk.what')} footnote={t(`controls.bulk.hint.${kind}`)}>
         <Segmented
@@ -80,7 +81,7 @@ function BulkChange({ miners }: { miners: Miner[] }) {
       {kind === 'pools' && <PoolListEditor list={pools} />}
       <MinerPicker miners={able} chosenIds={chosenIds} onChange={setChosenIds} />
       <DiscardGuard when={pools.isEdited || isEditingPool} />
-    </Screen>
+    </ReorderScreen>
   );
 }
 

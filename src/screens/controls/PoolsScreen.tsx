@@ -16,6 +16,7 @@ import { DiscardGuard } from '@/components/DiscardGuard';
 import { MinerGate } from '@/components/MinerGate';
 import { PoolListEditor } from '@/components/pools/PoolListEditor';
 import { PoolSummary } from '@/components/pools/PoolSummary';
+import { ReorderScreen } from '@/components/ReorderList';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { usePoolsRead } from '@/hooks/useControl';
@@ -45,7 +46,7 @@ function Pools({ miner, view, read }: Gated<PoolsView>) {
   );
 
   return (
-    <Screen title={t('pools.title')} subtitle={miner.name} footer={footer}>
+    <ReorderScreen title={t('pools.title')} subtitle={miner.name} footer={footer}>
       <ReachNotice read={read} />
       <RestartNotice minerId={miner.id} onRestart={() => setChange({ kind: 'restart' })} />
       <PoolListEditor list={list} />
@@ -65,7 +66,7 @@ function Pools({ miner, view, read }: Gated<PoolsView>) {
         onWritten={(written) => change?.kind === 'pools' && tookHold(written) && list.reset()}
       />
       <DiscardGuard when={isEdited || !showsList} />
-    </Screen>
+    </ReorderScreen>
   );
 }
 
