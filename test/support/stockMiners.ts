@@ -6,19 +6,14 @@ import { createMinerClient, type CallOptions } from '@pitlamp/core/firmware/clie
 import type { MinerControl, PoolWrite, Settings } from '@pitlamp/core/firmware/control';
 import type { Login, MinerLink } from '@pitlamp/core/firmware/driver';
 import { DRIVERS } from '@pitlamp/core/firmware/drivers';
-import type { Result } from '@pitlamp/core/result';
 
 import { createLan } from '../../dev/miners/lan';
 import { STOCK_STAND_INS } from '../../dev/miners/stock/standIns';
 import { createManualClock } from './clock';
+import { valueOf } from './minerLan';
 
 type StockName = keyof typeof STOCK_STAND_INS;
 export const STOCK_NAMES = Object.keys(STOCK_STAND_INS) as StockName[];
-
-function valueOf<T>(result: Result<T, unknown>) {
-  if (!result.ok) throw new Error(`It failed with ${JSON.stringify(result.error)}.`);
-  return result.value;
-}
 
 export async function plugInStock<Name extends StockName>(name: Name) {
   const clock = createManualClock();

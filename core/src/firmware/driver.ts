@@ -1,7 +1,7 @@
 /** What a firmware's driver provides, and what it is given to do it with. */
 import { z } from 'zod';
 
-import type { Framing, HttpReply, HttpRequest } from '../ports/transport';
+import type { HttpReply, HttpRequest, SocketRequest } from '../ports/transport';
 import type { MinerControl } from './control';
 import type { Report } from './report';
 
@@ -21,12 +21,13 @@ export const minerKindSchema = z.enum(['open-firmware', 'stock-firmware', 'unkno
 export type MinerKind = z.infer<typeof minerKindSchema>;
 
 export type HttpOptions = Partial<Pick<HttpRequest, 'method' | 'headers' | 'body'>>;
+type SocketOptions = Partial<Pick<SocketRequest, 'port' | 'framing' | 'timeoutMs'>>;
 
 /** One miner, for the length of one operation. Send one request at a time. */
 export interface MinerLink {
   http(path: string, options?: HttpOptions): Promise<HttpReply>;
   /** Goes to the endpoint's socket port, NUL-terminated, unless told otherwise. */
-  socket(text: string, options?: { port?: number; framing?: Framing }): Promise<string>;
+  socket(text: string, options?: SocketOptions): Promise<string>;
   login: Login | null;
   oneTimeCode: string | null;
   /** Outlives the operation, for tokens and facts that seldom change. Any failure empties it. */

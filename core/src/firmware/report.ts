@@ -93,6 +93,13 @@ export type Report = z.infer<typeof reportSchema>;
 export const efficiencyOf = (powerW: number | null, hashrateThs: number | null) =>
   powerW && hashrateThs && Number.isFinite(powerW / hashrateThs) ? powerW / hashrateThs : null;
 
+/** A report is stored and relayed, so it holds no password: not beside a URL, nor inside one. */
+const withoutPassword = ({ url, worker, isActive }: Details['pools'][number]) => ({
+  url: url.replace(/\/\/.*@/, '//'),
+  worker,
+  isActive,
+});
+
 /** Completes what a driver read: whatever it leaves out is "not reported". */
 export function buildReport(
   identity: Pick<Identity, 'model' | 'algorithm'> & Partial<Identity>,
@@ -131,7 +138,6 @@ export function buildReport(
       networkDifficulty: null,
       bestDiffRounding: 0,
       sessionBestDiffRounding: 0,
-      pools: [],
       expectedHashrateThs: null,
       errorPct: null,
       frequencyMhz: null,
@@ -144,6 +150,7 @@ export function buildReport(
       wifiSignalDbm: null,
       boards: [],
       ...details,
+      pools: details.pools?.map(withoutPassword) ?? [],
     },
   };
 }

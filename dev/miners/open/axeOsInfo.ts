@@ -49,6 +49,8 @@ export function axeOsInfo(machine: Machine, board: Bitaxe, minor: number) {
     ...since(12, { hashRate_1m: now.expectedHashrateThs * 1000 }),
     ...since(13, { blockFound: machine.sessionBlockCount }),
     ...since(14, { miningPaused: machine.paused }),
+    ...(minor >= 14 && !machine.isMining && { expectedHashrate: 0 }),
+    ...(minor < 11 && machine.halted === 'overheated' && { frequency: 50, coreVoltage: 1000 }),
   };
 }
 

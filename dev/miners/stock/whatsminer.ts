@@ -34,6 +34,7 @@ export function createWhatsminerV2(options?: MachineOptions) {
   const socket = cgminerSocket(
     machine,
     {
+      version: () => machine.json({ STATUS: 'E', Code: 14, Msg: 'invalid cmd' }),
       get_version: () => flat({ api_ver: '2.0.4', fw_ver: '20230411.15.REL' }),
       get_miner_info: () => flat({ mac: machine.mac, hostname: machine.hostname }),
       status: () => flat({ mineroff: String(machine.paused) }),

@@ -3,9 +3,10 @@ import type { HttpReply } from '../../ports/transport';
 import type { HttpOptions, MinerLink } from '../driver';
 import { MinerError } from '../failure';
 import { fields, parseJson, text, type Fields } from '../fields';
+import { refusal, secretsIn } from '../refusal';
 import { familyOf, type Family } from './family';
 
-const INFO_PATH = '/api/system/info';
+export const INFO_PATH = '/api/system/info';
 export const SETTINGS_PATH = '/api/system';
 
 /** Errors are a few bare words. Anything longer is a web page, or echoes what was sent. */
@@ -19,19 +20,21 @@ function objectIn({ body }: HttpReply): Fields {
   }
 }
 
-/** These firmwares have no login. Their bare 401 means that the caller's address is not private. */
+/** A 401 that asks for no login means that the caller's address is not private. */
 function checkCaller({ status, headers, body }: HttpReply) {
   if (status === 401 && body.trim() === 'Unauthorized' && !headers['www-authenticate']) {
     throw new MinerError('caller-refused');
   }
 }
 
-/** Reads a path that may not exist: that gives a 404, or a redirect which phones follow to a page. */
-export async function peek(link: MinerLink, path: string): Promise<Fields> {
-  const reply = await link.http(path);
+/** A path that does not exist gives a 404, or a redirect which phones follow to a page. */
+function fieldsIfAny(reply: HttpReply): Fields {
   checkCaller(reply);
   return reply.status === 200 ? objectIn(reply) : {};
 }
+
+/** Reads a path that may not exist. */
+export const peek = async (link: MinerLink, path: string) => fieldsIfAny(await link.http(path));
 
 export async function get(link: MinerLink, path: string): Promise<Fields> {
   const reply = await link.http(path);
@@ -41,10 +44,17 @@ export async function get(link: MinerLink, path: string): Promise<Fields> {
   return fields(parseJson(reply.body));
 }
 
-export async function peekInfo(link: MinerLink, family: Family) {
-  const info = await peek(link, INFO_PATH);
+export function infoIn(reply: HttpReply, family: Family) {
+  const info = fieldsIfAny(reply);
   return familyOf(info) === family ? info : null;
 }
+
+/** A driver's `recognise`, for a family whose info names the model. */
+export const recogniseByInfo =
+  (family: Family, modelOf: (info: Fields) => string) => async (link: MinerLink) => {
+    const info = infoIn(await link.http(INFO_PATH), family);
+    return info && { model: modelOf(info) };
+  };
 
 /** Another family's reply is refused: the same key can have another unit there. */
 export async function getInfo(link: MinerLink, family: Family) {
@@ -54,16 +64,14 @@ export async function getInfo(link: MinerLink, family: Family) {
 }
 
 /** Success says only that the request arrived. Its body may be empty, plain text or JSON. */
-export function accepted(reply: HttpReply): Fields {
+export function accepted(reply: HttpReply, sent?: Fields): Fields {
   checkCaller(reply);
   const answer = objectIn(reply);
   if (reply.status >= 200 && reply.status < 300) return answer;
   const words = text(answer.error) ?? text(answer.message) ?? reply.body.trim();
   if (!SHORT_MESSAGE.test(words)) throw new MinerError('http-status', String(reply.status));
-  throw new MinerError(
-    reply.status === 401 && /OTP/.test(words) ? 'code-needed' : 'rejected',
-    words
-  );
+  if (reply.status === 401 && /OTP/.test(words)) throw new MinerError('code-needed', words);
+  throw refusal(words, secretsIn(sent));
 }
 
 type Headers = HttpOptions['headers'];
@@ -75,7 +83,8 @@ export async function post(link: MinerLink, path: string, headers?: Headers) {
 /** Keys whose value is `undefined` are not sent. */
 export async function patch(link: MinerLink, path: string, change: Fields, proof?: Headers) {
   const headers = { 'Content-Type': 'application/json', ...proof };
-  accepted(await link.http(path, { method: 'PATCH', headers, body: JSON.stringify(change) }));
+  const body = JSON.stringify(change);
+  accepted(await link.http(path, { method: 'PATCH', headers, body }), change);
 }
 
 export const restart = (link: MinerLink, proof?: Headers) =>

@@ -1,7 +1,7 @@
 /** Lucky Miner's own firmware, an early AxeOS. Its source is closed, so nothing is written to it. */
 import type { Driver } from '../driver';
 import { text, type Fields } from '../fields';
-import { getInfo, peekInfo } from './api';
+import { getInfo, recogniseByInfo } from './api';
 import { flatPools } from './flatPools';
 import { isOverheated, reportOf } from './readings';
 
@@ -11,10 +11,7 @@ export const luckyMiner: Driver = {
   id: 'lucky-miner',
   label: 'Lucky Miner',
   kind: 'open-firmware',
-  async recognise(link) {
-    const info = await peekInfo(link, 'lucky');
-    return info && { model: modelOf(info) };
-  },
+  recognise: recogniseByInfo('lucky', modelOf),
   async read(link) {
     const info = await getInfo(link, 'lucky');
     return reportOf(info, {

@@ -136,6 +136,24 @@ describe('slots', () => {
   });
 });
 
+test('a miner that is pinned to a second pool which is down is unpinned by a new order', async () => {
+  const alter = adding({ useFallbackStratum: 1 });
+  const { machine, setPools, kept } = await setUp('bitaxe-gamma', { alter });
+  await setPools(kept.toReversed());
+  expect(machine.writes[0].payload.useFallbackStratum).toBe(0);
+});
+
+test('a refusal that quotes the worker and the password shows neither', async () => {
+  const quoting = { status: 400, body: `Bad login ${NEW_POOL.worker} ${NEW_POOL.password}` };
+  const alter = (standIn) => ({
+    ...standIn,
+    http: (request) => (request.method === 'PATCH' ? quoting : standIn.http(request)),
+  });
+  const { setPools } = await setUp('bitaxe-ultra', { alter });
+  const { error } = await setPools([{ fromSlot: null, ...NEW_POOL }]);
+  expect(error).toEqual({ reason: 'rejected', detail: 'Bad login … …' });
+});
+
 test('an NMAxe is not sent a plain pool that it would take for a TLS one', async () => {
   const { machine, setPools, kept } = await setUp('nmaxe-gamma');
   const { error } = await setPools([

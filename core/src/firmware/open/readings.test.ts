@@ -49,6 +49,8 @@ test.each([
   [{ temp: 127.875, temp2: 61 }, { chipTempC: 61 }],
   [{ temp: 55, temp2: 63 }, { chipTempC: 63 }],
   [{ fanspeed: 35.58 }, { fanPct: 36 }],
+  [{ hashRate: 3.7e9 }, { hashrateThs: null, efficiencyJth: null, powerW: 18 }],
+  [{ hashRate: 9000, expectedHashrate: 1000 }, { hashrateThs: 9 }],
   [{ hashRate: undefined }, { hashrateThs: null, efficiencyJth: null, powerW: 18 }],
   [
     { power: null, vrTemp: 'warm', bestDiff: {} },
@@ -61,6 +63,8 @@ test.each([
 test.each([
   ['bitaxe-gamma', { paused: true }, 'paused'],
   ['bitaxe-gamma', { halted: 'fault' }, 'fault'],
+  ['bitaxe-gamma', { halted: 'overheated' }, 'overheated'],
+  ['bitaxe-gamma', { activePool: null }, 'no-pool'],
   ['bitaxe-gamma-2.10', { halted: 'overheated' }, 'overheated'],
   ['bitaxe-gamma', { pinned: { uptimeS: 9, hashrateThs: 0 } }, 'starting'],
   ['nerdqaxe-plusplus', { activePool: null }, 'no-pool'],
@@ -99,6 +103,22 @@ test.each([
   expect(await blocks()).toEqual(before);
   machine.reboot();
   expect(await blocks()).toEqual(after);
+});
+
+test.each([
+  ['bitaxe-gamma-2.10', { overheat_mode: 1 }, null],
+  ['bitaxe-gamma', { mining_fault: '' }, null],
+  ['bitaxe-gamma', { mining_fault: 'Unusable version mask' }, 'fault'],
+  ['bitaxe-supra', { expectedHashrate: 0 }, null],
+])('a %s that hashes with %j has the idle cause %s', async (model, keys, idleCause) => {
+  const { details, measures } = await readWith(model, keys);
+  expect([details.idleCause, measures.hashrateThs > 0]).toEqual([idleCause, !idleCause]);
+});
+
+test("a login inside a pool's URL stays out of the report", async () => {
+  const pool = { stratumURL: 'me:hush@pool.example', stratumPort: 1 };
+  const { details } = await readWith('bitaxe-ultra', pool);
+  expect(details.pools[0].url).toBe('stratum+tcp://pool.example:1');
 });
 
 describe('forks', () => {

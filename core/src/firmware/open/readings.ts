@@ -7,6 +7,9 @@ import { difficulty, isOn, percent, temperature, wholePercent } from './values';
 /** The chips ramp up, and the pool connects, within this time of a boot. */
 const START_UP_S = 120;
 
+/** Leaves room for luck, and for firmware that knows of only one of a board's nine chips. */
+const MAX_TIMES_EXPECTED = 20;
+
 /** What one firmware reports in a way of its own. */
 interface Particulars {
   identity: Pick<Identity, 'model'> & Partial<Identity>;
@@ -61,11 +64,16 @@ const detailsOf = (info: Fields) => ({
   wifiSignalDbm: number(info.wifiRSSI) || null,
 });
 
+/** A chip's counter that wraps or is reset gives, for a moment, a rate that no board can reach. */
+const unlessSpike = (hashrateThs: number | null, expectedThs: number | null) =>
+  hashrateThs && expectedThs && hashrateThs > MAX_TIMES_EXPECTED * expectedThs ? null : hashrateThs;
+
 export function reportOf(info: Fields, own: Particulars): Report {
   const measures = { ...measuresOf(info), ...own.measures };
-  const { idleCause: stopped = null, pools } = own.details;
+  const details = { ...detailsOf(info), ...own.details };
+  const { idleCause: stopped = null } = details;
   // A stopped miner may go on reporting its last hashrate, or a mean that falls only slowly.
-  const hashrateThs = stopped ? 0 : measures.hashrateThs;
+  const hashrateThs = stopped ? 0 : unlessSpike(measures.hashrateThs, details.expectedHashrateThs);
   const isYoung = (measures.uptimeS ?? Infinity) < START_UP_S;
   const isStarting = isYoung && hashrateThs === 0 && (!stopped || stopped === 'no-pool');
 
@@ -78,12 +86,6 @@ export function reportOf(info: Fields, own: Particulars): Report {
       ...own.identity,
     },
     { ...measures, hashrateThs },
-    {
-      ...detailsOf(info),
-      ...own.details,
-      idleCause: isStarting ? 'starting' : stopped,
-      // Some firmware gives passwords back, and a report is stored and relayed.
-      pools: pools.map(({ url, worker, isActive }) => ({ url, worker, isActive })),
-    }
+    { ...details, idleCause: isStarting ? 'starting' : stopped }
   );
 }

@@ -9,7 +9,7 @@ import type { Login, MinerLink } from '../driver';
 import { MinerError } from '../failure';
 import { reportSchema } from '../report';
 import { STOCK_DRIVERS } from './drivers';
-import { refusal } from './refusal';
+import { refusal } from '../refusal';
 
 /** Talks straight to a stand-in, with `spoil` between its replies and the driver. */
 const linkTo = (

@@ -1,6 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
 import { plugInStock, STOCK_NAMES } from '../../../../test/support/stockMiners';
+import type { SocketRequest } from '../../ports/transport';
+import { createMinerClient } from '../client';
+import { MinerError } from '../failure';
+import { STOCK_DRIVERS } from './drivers';
 
 const NEW_POOL = { url: 'stratum+tcp://new.example:3333', worker: 'me.rig', password: 'd=4096' };
 
@@ -204,6 +208,13 @@ describe('Antminer', () => {
     expect(machine.writes).toEqual([]);
   });
 
+  test('is not put to sleep from low power, from which it would wake at full power', async () => {
+    const { change, standIn, machine } = await plugInStock('antminer-s19');
+    standIn.state.config['bitmain-work-mode'] = '3';
+    expect(await change({ paused: true })).toMatchObject({ error: { reason: 'rejected' } });
+    expect(machine.writes).toEqual([]);
+  });
+
   test('is not shown as paused while it hashes on in sleep mode', async () => {
     const { report, standIn } = await plugInStock('antminer-s19');
     standIn.state.config['bitmain-work-mode'] = '1';
@@ -261,6 +272,27 @@ describe('LuxOS', () => {
       expect(standIn.state).toMatchObject({ profile: '445MHz', isManaged, sessionId: null });
     }
   );
+
+  test('gets its thermal management back after a write that hangs', async () => {
+    const { lan, clock, target, standIn } = await plugInStock('luxos-s19');
+    async function socket(request: SocketRequest) {
+      if (!request.text.includes('profileset')) return lan.transport.socket(request);
+      await clock.advance(request.timeoutMs);
+      throw new MinerError('timeout');
+    }
+    const client = createMinerClient({
+      transport: { ...lan.transport, socket },
+      clock,
+      drivers: STOCK_DRIVERS,
+    });
+    const written = await client.operate(
+      target,
+      async ({ control }, link) => control?.settings?.write(link, { workMode: '445MHz' }),
+      { deadlineMs: 45_000 }
+    );
+    expect(written).toMatchObject({ error: { reason: 'timeout' } });
+    expect(standIn.state).toMatchObject({ isManaged: true, sessionId: null });
+  });
 
   test('leaves a session that someone else holds', async () => {
     const { change, standIn, machine } = await plugInStock('luxos-s19');

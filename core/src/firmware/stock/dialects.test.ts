@@ -45,6 +45,12 @@ describe('Avalon', () => {
     });
   });
 
+  test('Nano 3 that names only its product still has its own place for the power', async () => {
+    const version = { VERSION: [{ PROD: 'Avalonnano' }] };
+    const { report } = await withAnswers('avalon-nano-3', { version });
+    expect((await report()).measures.powerW).toBe(95);
+  });
+
   test('fails the poll on a sensor block that was cut short', async () => {
     const { read } = await withAnswers('avalon-mini-3', {
       estats: { STATS: [{ 'MM ID0': 'TMax[86] PS[0 1210 2083 37 760 2085 824]' }] },
@@ -109,9 +115,9 @@ describe('Antminer', () => {
     expect(await read()).toEqual({ ok: false, error: { reason: 'not-a-miner' } });
   });
 
-  test('stays online while its web server is down', async () => {
+  test.each([null, { status: 500 }])('stays online while its scripts answer %j', async (reply) => {
     const { report, standIn } = await plugInStock('antminer-s19');
-    standIn.http = () => null;
+    standIn.http = () => reply;
     expect(await report()).toMatchObject({
       identity: { hardwareId: null },
       measures: { hashrateThs: 95 },
@@ -155,6 +161,15 @@ test.each([
 ])('a list of pools refused with code %i means %s', async (code, idleCause) => {
   const { report } = await withAnswers('luxos-s19', { pools: refused(code) });
   expect((await report()).details).toMatchObject({ pools: [], idleCause });
+});
+
+test.each([
+  [{ URL: 'pool.example:1', Status: 'Deed' }, 'no-pool', 0],
+  [{ URL: 'pool.example:1', Status: 'Unheard of' }, null, 95],
+  [{ Status: 'Alive' }, null, 95],
+])('a hashing miner whose one pool is %j is idle by %s', async (pool, idleCause, hashrateThs) => {
+  const { report } = await withAnswers('antminer-s19', { pools: { POOLS: [pool] } });
+  expect(await report()).toMatchObject({ measures: { hashrateThs }, details: { idleCause } });
 });
 
 test('LuxOS has a chip temperature only where a sensor is labelled so', async () => {

@@ -2,9 +2,8 @@
 import type { MinerPool, PoolRules, PoolWrite } from '../control';
 import { MinerError } from '../failure';
 import { amount, fields, list, text, total } from '../fields';
-import type { Details } from '../report';
 
-interface LivePool extends MinerPool {
+export interface LivePool extends MinerPool {
   isDown: boolean;
   accepted: number | null;
   rejected: number | null;
@@ -26,15 +25,15 @@ export const PLAIN_POOL_RULES: PoolRules = {
   keepsPassword: 'never',
 };
 
-/** A word that is not listed here raises no alarm. */
-const DOWN = /^(dead|disabled|offline|unreachable)$/i;
+/** A word that is not listed here raises no alarm. "Deed" is Bitmain's own spelling. */
+const DOWN = /^(dead|deed|disabled|offline|unreachable)$/i;
 
 /** A password goes back to the miner, so it is never trimmed. A masked one is not known. */
 const passwordFrom = (value: unknown) =>
   typeof value === 'string' && !/^\*+$/.test(value) ? value : null;
 
 /** Takes each slot's fields in order of priority, and leaves out the empty slots. */
-export const livePools = (slots: PoolFields[]): LivePool[] =>
+const filledSlots = (slots: PoolFields[]): LivePool[] =>
   slots.flatMap((pool, slot) => {
     const url = text(pool.url);
     if (!url) return [];
@@ -50,11 +49,9 @@ export const livePools = (slots: PoolFields[]): LivePool[] =>
     };
   });
 
-/** `null` stands for a list that the miner would not give, which says nothing of its pools. */
-export const poolDetails = (pools: LivePool[] | null): Pick<Details, 'pools' | 'idleCause'> => ({
-  pools: (pools ?? []).map(({ url, worker, isActive }) => ({ url, worker, isActive })),
-  idleCause: pools?.every(({ isDown }) => isDown) ? 'no-pool' : null,
-});
+/** `null` for a list whose slots have no URL field, which says nothing of the miner's pools. */
+export const livePools = (slots: PoolFields[]) =>
+  slots.length > 0 && slots.every(({ url }) => typeof url !== 'string') ? null : filledSlots(slots);
 
 export const shareTotals = (pools: LivePool[] | null) => ({
   sharesAccepted: total((pools ?? []).map(({ accepted }) => accepted)),
@@ -72,7 +69,7 @@ export const editablePool = ({ slot, url, worker, password, isActive }: LivePool
 /** The `{ url, user, pass }` slots of a saved configuration, with the one in use marked. */
 export function savedPools(slots: unknown, running: LivePool[] | null): MinerPool[] {
   const active = running?.find(({ isActive }) => isActive);
-  const saved = livePools(
+  const saved = filledSlots(
     list(slots)
       .map(fields)
       .map(({ url, user, pass }) => ({ url, worker: user, password: pass }))

@@ -1,5 +1,6 @@
 /** AxeOS pools: flat keys up to 2.14, and from 2.15 eight slots of which two are selected. */
-import type { MinerControl, MinerPool, PoolRules, PoolWrite } from '../../control';
+import type { MinerPool, PoolRules, PoolWrite, WriteEffect } from '../../control';
+import type { MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { amount, fields, list, type Fields } from '../../fields';
 import { getInfo, patch, SETTINGS_PATH } from '../api';
@@ -68,19 +69,19 @@ function slotChange(info: Fields, pools: PoolWrite[]) {
 /** A miner can be pinned to its second pool, which would undo a new order at the restart. */
 function unpinning(info: Fields, pools: PoolWrite[]) {
   const keepsSecond = pools[1] && pools[1].fromSlot === poolsOf(info)[1]?.slot;
-  return isOn(info.isUsingFallbackStratum) && !keepsSecond ? { useFallbackStratum: 0 } : {};
+  const mayBePinned = isOn(info.useFallbackStratum) || isOn(info.isUsingFallbackStratum);
+  return mayBePinned && !keepsSecond ? { useFallbackStratum: 0 } : {};
 }
 
-export const poolControl: MinerControl['pools'] = {
-  async read(link) {
-    const info = await getInfo(link, 'axeos');
-    return { pools: poolsOf(info), rules: hasSlots(info) ? SLOT_RULES : flatPoolRules(info) };
-  },
-  async write(link, pools) {
-    const info = await getInfo(link, 'axeos');
-    const change = hasSlots(info) ? slotChange(info, pools) : flatPoolChange(info, pools);
-    await patch(link, SETTINGS_PATH, { ...change, ...unpinning(info, pools) });
-    const isReselected = String(selectedSlots(change)) !== String(selectedSlots(info));
-    return isReselected ? 'hidden-until-restart' : 'after-restart';
-  },
-};
+export async function readPools(link: MinerLink) {
+  const info = await getInfo(link, 'axeos');
+  return { pools: poolsOf(info), rules: hasSlots(info) ? SLOT_RULES : flatPoolRules(info) };
+}
+
+export async function writePools(link: MinerLink, pools: PoolWrite[]): Promise<WriteEffect> {
+  const info = await getInfo(link, 'axeos');
+  const change = hasSlots(info) ? slotChange(info, pools) : flatPoolChange(info, pools);
+  await patch(link, SETTINGS_PATH, { ...change, ...unpinning(info, pools) });
+  const isReselected = String(selectedSlots(change)) !== String(selectedSlots(info));
+  return isReselected ? 'hidden-until-restart' : 'after-restart';
+}

@@ -3,7 +3,7 @@ import type { Algorithm } from '../../../coins/model';
 import type { Driver, MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { fields, highest, list, text, type Fields } from '../../fields';
-import { getInfo, patch, peekInfo, restart, SETTINGS_PATH } from '../api';
+import { getInfo, INFO_PATH, infoIn, patch, restart, SETTINGS_PATH } from '../api';
 import { flatPoolChange, flatPoolRules, flatPools } from '../flatPools';
 import { isOverheated, reportOf } from '../readings';
 import { percent, temperature } from '../values';
@@ -49,7 +49,7 @@ export const hammer: Driver = {
   label: 'Hammer',
   kind: 'open-firmware',
   async recognise(link) {
-    const info = (await peekInfo(link, 'hammer')) ?? (await peekDevice(link));
+    const info = infoIn(await link.http(INFO_PATH), 'hammer') ?? (await peekDevice(link));
     return info && { model: modelOf(info) };
   },
   async read(link) {

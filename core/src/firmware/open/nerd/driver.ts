@@ -2,7 +2,7 @@
 import type { Driver } from '../../driver';
 import { amount, divided, highest, list, positive, text, type Fields } from '../../fields';
 import type { IdleCause } from '../../report';
-import { getInfo, peekInfo } from '../api';
+import { getInfo, recogniseByInfo } from '../api';
 import { capabilitiesOf, fanModeOf } from '../flatSettings';
 import { isOverheated, reportOf } from '../readings';
 import { rememberedAsic } from '../tuning';
@@ -36,10 +36,7 @@ export const nerd: Driver = {
   id: 'nerd',
   label: 'NerdOS',
   kind: 'open-firmware',
-  async recognise(link) {
-    const info = await peekInfo(link, 'nerd');
-    return info && { model: modelOf(info) };
-  },
+  recognise: recogniseByInfo('nerd', modelOf),
   async read(link) {
     const info = await getInfo(link, 'nerd');
     const tuning = tuningOf(info, await rememberedAsic(link, info));

@@ -2,7 +2,7 @@
 import type { Driver } from '../../driver';
 import { amount, text, type Fields } from '../../fields';
 import type { IdleCause } from '../../report';
-import { getInfo, peek, peekInfo } from '../api';
+import { getInfo, peek, recogniseByInfo } from '../api';
 import { capabilitiesOf } from '../flatSettings';
 import { reportOf } from '../readings';
 import { isOn } from '../values';
@@ -21,10 +21,7 @@ export const nmAxe: Driver = {
   id: 'nmaxe',
   label: 'NMAxe',
   kind: 'open-firmware',
-  async recognise(link) {
-    const info = await peekInfo(link, 'nmaxe');
-    return info && { model: modelOf(flattened(info)) };
-  },
+  recognise: recogniseByInfo('nmaxe', (info) => modelOf(flattened(info))),
   async read(link) {
     const info = await getInfo(link, 'nmaxe');
     const flat = flattened(info);

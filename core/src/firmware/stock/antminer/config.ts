@@ -1,8 +1,7 @@
 /** The configuration of an S19 or later, which is read and written whole. */
 import type { MinerLink } from '../../driver';
 import { fields, number, parseJson, type Fields } from '../../fields';
-import { refusal } from '../refusal';
-import { secretsIn } from '../web/api';
+import { refusal, secretsIn } from '../../refusal';
 import { cgi } from '../web/cgi';
 
 export const WORK_MODES = { normal: 0, sleep: 1 };

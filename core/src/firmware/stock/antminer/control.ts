@@ -34,6 +34,10 @@ async function writeSettings(link: MinerLink, { paused }: Settings) {
   if (paused === undefined) throw new MinerError('rejected');
   const config = await configToChange(link);
   if (savedPools(config.pools, null).length === 0) throw new MinerError('garbled');
+  // Sleep takes the place of the mode, so waking would raise a low-power miner to full power.
+  if (!Object.values(WORK_MODES).includes(config.mode)) {
+    throw new MinerError('rejected', 'A pause would reset its power mode to normal');
+  }
   await writeConfig(link, { ...config, mode: paused ? WORK_MODES.sleep : WORK_MODES.normal });
   return 'live' as const;
 }

@@ -1,9 +1,10 @@
 /** Reads an Antminer on Bitmain's firmware. The figures are open; the MAC is behind the login. */
 import type { Driver, MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
-import { buildReport, type Capability } from '../../report';
+import type { Capability } from '../../report';
 import { ask } from '../cgminer/ask';
 import { unlessClosed } from '../closedPort';
+import { stockReport } from '../report';
 import { CGI_FACTORY_LOGIN, loginRealm, readSystemInfo } from '../web/cgi';
 import { stockBuild } from './build';
 import { readConfig, WORK_MODES } from './config';
@@ -18,7 +19,10 @@ const hasAntminerPage = async (link: MinerLink) => (await loginRealm(link)).star
 async function recognise(link: MinerLink) {
   const version = await unlessClosed(ask(link, 'version'));
   if (!version) return (await hasAntminerPage(link)) ? { model: null } : null;
-  const build = await stockBuild(link, version, 'stats');
+  // A flat reply is another maker's, and a scan is spared the second request.
+  const build = Array.isArray(version.body.STATUS)
+    ? await stockBuild(link, version, 'stats')
+    : null;
   return build && { model: build.model };
 }
 
@@ -41,9 +45,9 @@ async function read(link: MinerLink) {
   const hardware = hardwareOf(model);
   // Only the configuration tells sleep from a fault, and some builds hash on though it says sleep.
   const mayBeAsleep = system && hardware.hasJsonConfig && !measures.hashrateThs;
-  const isAsleep = mayBeAsleep && (await readConfig(link)).mode === WORK_MODES.sleep;
+  const isAsleep = mayBeAsleep && (await unlessClosed(readConfig(link)))?.mode === WORK_MODES.sleep;
 
-  return buildReport(
+  return stockReport(
     {
       model,
       hardwareId: system?.hardwareId ?? null,

@@ -2,13 +2,14 @@
 import type { MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { amount, fields, positive, text, type Fields } from '../../fields';
-import type { Details, Measures } from '../../report';
+import type { Measures } from '../../report';
 import { hottestChipC } from '../boards';
 import { ask, demandRow, type Reply } from '../cgminer/ask';
 import { readChains } from '../cgminer/chains';
 import { askPools, blockCountOf, countersOf } from '../cgminer/common';
-import { poolDetails, shareTotals } from '../pools';
+import { shareTotals } from '../pools';
 import { terahashes } from '../rates';
+import type { StockDetails } from '../report';
 import { askScript, readScriptChains, readScriptPools } from '../web/cgi';
 import { stockBuild } from './build';
 import { hardwareOf } from './models';
@@ -16,7 +17,7 @@ import { hardwareOf } from './models';
 interface Figures {
   build: { model: string; firmwareVersion: string | null } | null;
   measures: Partial<Measures>;
-  details: Partial<Details>;
+  details: StockDetails;
 }
 
 /** By build: `chain_power` as `3250 W`, or a number under `power` or `watt`. */
@@ -54,13 +55,13 @@ export async function socketFigures(link: MinerLink, statsReply: Reply): Promise
   return {
     build,
     measures: { ...measures, ...(await askSecondLayout(link, JSON.stringify(build), measures)) },
-    details: { ...chains, ...poolDetails(await askPools(link)), blockCount: blockCountOf(summary) },
+    details: { ...chains, pools: await askPools(link), blockCount: blockCountOf(summary) },
   };
 }
 
 export async function scriptFigures(link: MinerLink): Promise<Figures> {
   const { rows, isStopped } = await askScript(link, 'stats');
-  if (isStopped) return { build: null, measures: { hashrateThs: 0 }, details: {} };
+  if (isStopped) return { build: null, measures: { hashrateThs: 0 }, details: { pools: null } };
   const stats = fields(rows[0]);
   const chains = readScriptChains(stats, 1);
   const pools = await readScriptPools(link);
@@ -74,6 +75,6 @@ export async function scriptFigures(link: MinerLink): Promise<Figures> {
       chipTempC: hottestChipC(chains.boards),
       uptimeS: amount(stats.elapsed),
     },
-    details: { ...chains, ...poolDetails(pools) },
+    details: { ...chains, pools },
   };
 }

@@ -4,10 +4,10 @@ import type { MinerControl, PoolRules, PoolWrite, Settings, SettingsSheet } from
 import type { MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { number, text } from '../../fields';
+import { refusal } from '../../refusal';
 import { ask } from '../cgminer/ask';
 import { askPools } from '../cgminer/common';
 import { editablePool, passwordOf, POOL_SLOTS } from '../pools';
-import { refusal } from '../refusal';
 import { choiceNamed, demandAvalon, type Choices } from './models';
 import { askSensors, numberIn, stopCauseOf } from './sensors';
 

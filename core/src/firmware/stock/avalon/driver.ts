@@ -1,11 +1,10 @@
 /** Reads a Canaan Avalon. Everything is on the cgminer socket, with no login. */
 import type { Driver, MinerLink } from '../../driver';
 import { amount, positive, present, text, type Fields } from '../../fields';
-import { buildReport } from '../../report';
 import { askRow, demandRow } from '../cgminer/ask';
 import { askPools, blockCountOf, countersOf } from '../cgminer/common';
-import { poolDetails } from '../pools';
 import { terahashes } from '../rates';
+import { stockReport } from '../report';
 import { avalonControl } from './control';
 import { choiceNamed, demandAvalon, findAvalon } from './models';
 import { askSensors, numberIn, numbersIn, stopCauseOf } from './sensors';
@@ -46,9 +45,9 @@ async function read(link: MinerLink) {
   const avalon = await demandAvalon(link);
   const summary = await demandRow(link, 'summary');
   const tokens = (await askSensors(link)) ?? {};
-  const { pools, idleCause } = poolDetails(await askPools(link));
+  const pools = await askPools(link);
 
-  return buildReport(
+  return stockReport(
     {
       hardwareId: avalon.mac ?? chipSerial(tokens.HDNA) ?? chipSerial(tokens.DNA),
       model: avalon.name,
@@ -67,7 +66,7 @@ async function read(link: MinerLink) {
     {
       ...hardwareDetails(tokens),
       pools,
-      idleCause: stopCauseOf(tokens) ?? idleCause,
+      idleCause: stopCauseOf(tokens),
       blockCount: blockCountOf(summary),
       networkDifficulty: await askNetworkDifficulty(link),
       // A Nano 3 calls its modes levels.

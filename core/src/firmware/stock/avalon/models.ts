@@ -19,10 +19,13 @@ interface Model {
 
 const NANO_MODES = { low: 0, medium: 1, high: 2 };
 
-/** By `MODEL` in lower case. */
+const NANO_3: Model = { name: 'Avalon Nano 3', powerIndex: 5, capabilities: [], modes: NANO_MODES };
+
+/** By `MODEL`, or else `PROD`, in lower case. */
 const MODELS = new Map(
   Object.entries<Model>({
-    nano3: { name: 'Avalon Nano 3', powerIndex: 5, capabilities: [], modes: NANO_MODES },
+    nano3: NANO_3,
+    avalonnano: NANO_3,
     nano3s: {
       name: 'Avalon Nano 3S',
       powerIndex: 6,
@@ -53,7 +56,10 @@ export async function findAvalon(link: MinerLink) {
   const product = text(version.PROD) ?? '';
   if (!/^avalon/i.test(product)) return null;
   const unlisted: Model = { name: product, powerIndex: 6, capabilities: [] };
-  const model = MODELS.get(text(version.MODEL)?.toLowerCase() ?? '') ?? unlisted;
+  const [byModel, byProduct] = [text(version.MODEL) ?? '', product].map((name) =>
+    MODELS.get(name.toLowerCase())
+  );
+  const model = byModel ?? byProduct ?? unlisted;
   // Canaan's open firmware, the only one with this key, takes no writes on the socket.
   const openFirmware = text(version.FWVERSION);
   return {

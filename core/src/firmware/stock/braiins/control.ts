@@ -50,6 +50,7 @@ async function readPlainGroups(link: MinerLink) {
 
 async function readPools(link: MinerLink) {
   const pools = restPools(await readPlainGroups(link));
+  if (!pools) throw new MinerError('garbled');
   return { pools: pools.map(editablePool), rules: PLAIN_POOL_RULES };
 }
 

@@ -12,11 +12,11 @@ import {
   text,
   type Fields,
 } from '../../fields';
-import { buildReport, type Capability, type IdleCause } from '../../report';
+import type { Capability, IdleCause } from '../../report';
 import { hardwareOf } from '../antminer/models';
 import { hottestChipC } from '../boards';
-import { poolDetails } from '../pools';
 import { terahashes } from '../rates';
+import { stockReport } from '../report';
 import { dig, isPlainPoolList, LABEL, rest, restPools } from './api';
 
 const CAPABILITIES: Capability[] = ['power-target', 'pause', 'identify', 'restart'];
@@ -71,14 +71,15 @@ export async function readRest(link: MinerLink) {
   const groups = await api.find('pools');
 
   const mining = fields(dig(stats, 'miner_stats'));
-  const blockCount = amount(mining.found_blocks);
   const boards = hashboards.map(boardOf);
-  const { pools, idleCause } = poolDetails(Array.isArray(groups) ? restPools(groups) : null);
+  const pools = Array.isArray(groups) ? restPools(groups) : null;
+  // The firmware also suspends itself for want of a pool.
+  const wantsPool = stopCause === 'fault' && pools?.every(({ isDown }) => isDown);
 
-  return buildReport(
+  return stockReport(
     identityOf(about, groups),
     {
-      hashrateThs: stopCause ? 0 : rateAt(mining, 'real_hashrate.last_1m'),
+      hashrateThs: rateAt(mining, 'real_hashrate.last_1m'),
       powerW: positive(dig(stats, 'power_stats.approximated_consumption.watt')),
       chipTempC: chipTempC ?? hottestChipC(boards),
       fanPct,
@@ -86,15 +87,13 @@ export async function readRest(link: MinerLink) {
       sessionBestDiff: amount(mining.best_share_str) ?? amount(mining.best_share),
       sharesAccepted: amount(dig(stats, 'pool_stats.accepted_shares')),
       sharesRejected: amount(dig(stats, 'pool_stats.rejected_shares')),
-      blockFound: Boolean(blockCount),
     },
     {
       ...cooling,
       boards,
       pools,
-      blockCount,
-      // The firmware also suspends itself for want of a pool.
-      idleCause: stopCause === 'fault' ? (idleCause ?? stopCause) : (stopCause ?? idleCause),
+      blockCount: amount(mining.found_blocks),
+      idleCause: wantsPool ? 'no-pool' : stopCause,
       expectedHashrateThs: rateAt(mining, 'nominal_hashrate') || null,
       chipModel: text(dig(hashboards[0], 'chip_type')),
     }

@@ -2,12 +2,11 @@
 import type { MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { highest, positive } from '../../fields';
-import { buildReport } from '../../report';
 import { hardwareOf } from '../antminer/models';
 import { ask, askRow, demandRow } from '../cgminer/ask';
 import { askFans, askPools, blockCountOf, countersOf } from '../cgminer/common';
-import { poolDetails } from '../pools';
 import { terahashes } from '../rates';
+import { stockReport } from '../report';
 import { askDevice, LABEL, socketBuild } from './api';
 
 export async function readSocket(link: MinerLink) {
@@ -18,10 +17,10 @@ export async function readSocket(link: MinerLink) {
   const tuner = await askRow(link, 'tunerstatus');
   const temps = (await ask(link, 'temps')).rows;
   const { fanPct, fansRpm } = await askFans(link);
-  const { pools, idleCause } = poolDetails(await askPools(link));
+  const pools = await askPools(link);
   const model = device.model ?? LABEL;
 
-  return buildReport(
+  return stockReport(
     {
       model,
       firmwareVersion,
@@ -41,7 +40,7 @@ export async function readSocket(link: MinerLink) {
     {
       pools,
       fansRpm,
-      idleCause: device.isPaused ? 'paused' : idleCause,
+      idleCause: device.isPaused ? 'paused' : null,
       blockCount: blockCountOf(summary),
       boardTempC: highest(temps.map(({ Board }) => positive(Board))),
     }

@@ -2,7 +2,7 @@
 import type { MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { fields, isFields, list, type Fields } from '../../fields';
-import { refusal } from '../refusal';
+import { refusal } from '../../refusal';
 import { parseBrokenJson } from './brokenJson';
 
 export interface Reply {

@@ -18,7 +18,6 @@ export function countersOf(summary: Fields) {
     sharesRejected: amount(summary.Rejected),
     // Still zero after a share was accepted: this build does not keep it.
     sessionBestDiff: bestShare === 0 && sharesAccepted ? null : bestShare,
-    blockFound: Boolean(blockCountOf(summary)),
   };
 }
 

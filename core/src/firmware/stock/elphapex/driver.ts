@@ -2,10 +2,10 @@
 import type { Driver, MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { amount, fields, positive } from '../../fields';
-import { buildReport } from '../../report';
 import { hottestChipC } from '../boards';
-import { poolDetails, shareTotals } from '../pools';
+import { shareTotals } from '../pools';
 import { terahashes } from '../rates';
+import { stockReport } from '../report';
 import {
   askScript,
   cgi,
@@ -34,7 +34,7 @@ async function read(link: MinerLink) {
   const pools = await readScriptPools(link);
   const power = fields(await cgi(link).find('get_power'));
 
-  return buildReport(
+  return stockReport(
     {
       ...system,
       model: system.model ?? LABEL,
@@ -50,7 +50,7 @@ async function read(link: MinerLink) {
       chipTempC: hottestChipC(chains.boards),
       uptimeS: amount(stats.elapsed),
     },
-    { ...chains, ...poolDetails(pools) }
+    { ...chains, pools }
   );
 }
 

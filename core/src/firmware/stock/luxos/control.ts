@@ -1,4 +1,5 @@
 /** Controls LuxOS. A write needs the miner's one session, which must be given back. */
+import { SECOND_MS } from '../../../time';
 import type { MinerControl, Settings } from '../../control';
 import type { MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
@@ -7,16 +8,22 @@ import { ask, demandRow, order } from '../cgminer/ask';
 
 type Write = (command: string, ...values: string[]) => Promise<unknown>;
 
+/** A write that hangs must leave time to turn thermal management back on and free the session. */
+const WRITE_TIMEOUT_MS = 10 * SECOND_MS;
+
 export const isAsleep = (config: Fields) => text(config.CurtailMode)?.toLowerCase() === 'sleep';
 
 async function inSession(link: MinerLink, work: (write: Write) => Promise<unknown>) {
   const sessionId = text((await order(link, 'logon')).rows[0]?.SessionID);
   if (!sessionId) throw new MinerError('garbled');
+  const socket = (request: string) => link.socket(request, { timeoutMs: WRITE_TIMEOUT_MS });
+  const write: Write = (command, ...values) =>
+    order({ ...link, socket }, command, [sessionId, ...values].join(','));
   try {
-    await work((command, ...values) => order(link, command, [sessionId, ...values].join(',')));
+    await work(write);
   } finally {
     // A miner that reboots cannot answer this, and the outcome is the write's either way.
-    await order(link, 'logoff', sessionId).catch(() => undefined);
+    await write('logoff').catch(() => undefined);
   }
 }
 

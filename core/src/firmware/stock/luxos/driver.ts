@@ -2,13 +2,12 @@
 import type { Driver, MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { fields, highest, list, macAddress, positive, text } from '../../fields';
-import { buildReport } from '../../report';
 import { hardwareOf } from '../antminer/models';
 import { ask, askRow, demandRow } from '../cgminer/ask';
 import { readChains } from '../cgminer/chains';
 import { askFans, askPools, blockCountOf, countersOf } from '../cgminer/common';
-import { poolDetails } from '../pools';
 import { terahashes } from '../rates';
+import { stockReport } from '../report';
 import { isAsleep, luxosControl } from './control';
 
 const LABEL = 'LuxOS';
@@ -42,9 +41,9 @@ async function read(link: MinerLink) {
   const config = await demandRow(link, 'config');
   const summary = await demandRow(link, 'summary');
   const { fanPct, fansRpm } = await askFans(link);
-  const { pools, idleCause } = poolDetails(await askPools(link));
+  const pools = await askPools(link);
 
-  return buildReport(
+  return stockReport(
     {
       ...build,
       hardwareId: macAddress(config.MACAddr),
@@ -66,7 +65,7 @@ async function read(link: MinerLink) {
       ...(await askChains(link)),
       pools,
       fansRpm,
-      idleCause: isAsleep(config) ? 'paused' : idleCause,
+      idleCause: isAsleep(config) ? 'paused' : null,
       blockCount: blockCountOf(summary),
       workMode: text(config.Profile),
     }

@@ -3,10 +3,11 @@ import { algorithmSchema } from '../../../coins/model';
 import type { Driver, MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { fields, macAddress, text } from '../../fields';
-import { buildReport, type Identity } from '../../report';
+import type { Identity } from '../../report';
 import { hardwareOf } from '../antminer/models';
 import { ask, askRow } from '../cgminer/ask';
 import { unlessClosed } from '../closedPort';
+import { stockReport } from '../report';
 import { peekRest } from './api';
 import { vnishControl } from './control';
 import { restFigures, socketFigures } from './figures';
@@ -40,11 +41,14 @@ async function socketBuild(link: MinerLink): Promise<Build | null> {
   return model ? { model, firmwareVersion: text(version) } : null;
 }
 
-const askBuild = async (link: MinerLink) =>
-  (await unlessClosed(restBuild(link))) ?? socketBuild(link);
+/** The socket comes first here, since a scan has already asked it for `stats`. */
+async function recognise(link: MinerLink) {
+  const build = (await unlessClosed(socketBuild(link))) ?? (await restBuild(link));
+  return build && { model: build.model };
+}
 
 async function read(link: MinerLink) {
-  const build = await askBuild(link);
+  const build = (await unlessClosed(restBuild(link))) ?? (await socketBuild(link));
   if (!build) throw new MinerError('not-a-miner');
   const { algorithm, heatThresholdC, rateUnit: usualUnit } = hardwareOf(build.model);
   const { rateUnit = usualUnit, ...identity } = build;
@@ -52,7 +56,7 @@ async function read(link: MinerLink) {
   const { measures, details } = stats
     ? await socketFigures(link, fields(stats.rows[1]), rateUnit)
     : await restFigures(link, rateUnit);
-  return buildReport({ algorithm, heatThresholdC, ...identity }, measures, details);
+  return stockReport({ algorithm, heatThresholdC, ...identity }, measures, details);
 }
 
 export const vnish: Driver = {
@@ -60,10 +64,7 @@ export const vnish: Driver = {
   label: 'VNish',
   kind: 'stock-firmware',
   login: { factory: { user: 'admin', password: 'admin' } },
-  async recognise(link) {
-    const build = await askBuild(link);
-    return build && { model: build.model };
-  },
+  recognise,
   read,
   control: vnishControl,
 };

@@ -5,20 +5,19 @@ import { hottestChipC } from '../boards';
 import { demandRow } from '../cgminer/ask';
 import { numbered, readChains } from '../cgminer/chains';
 import { blockCountOf, countersOf } from '../cgminer/common';
-import { livePools, poolDetails, shareTotals } from '../pools';
+import { livePools, shareTotals } from '../pools';
 import { terahashes } from '../rates';
 import { askUserPools, idleCauseOf, peekRest, rest } from './api';
 
 export async function socketFigures(link: MinerLink, stats: Fields, rateUnit: unknown) {
   const summary = await demandRow(link, 'summary');
-  const userPools = await askUserPools(link);
-  const { pools, idleCause } = poolDetails(userPools);
+  const pools = await askUserPools(link);
   const chains = readChains(stats, rateUnit);
 
   return {
     measures: {
       ...countersOf(summary),
-      ...shareTotals(userPools),
+      ...shareTotals(pools),
       hashrateThs: terahashes(summary['GHS 5s'], rateUnit),
       powerW: total(numbered(stats, 'chain_consumption')),
       chipTempC: hottestChipC(chains.boards),
@@ -27,7 +26,7 @@ export async function socketFigures(link: MinerLink, stats: Fields, rateUnit: un
     details: {
       ...chains,
       pools,
-      idleCause: idleCauseOf(stats.state) ?? idleCause,
+      idleCause: idleCauseOf(stats.state),
       blockCount: blockCountOf(summary),
     },
   };
@@ -44,26 +43,23 @@ const restPools = (pools: unknown[]) =>
 export async function restFigures(link: MinerLink, rateUnit: unknown) {
   const open = await peekRest(link, 'summary');
   const miner = fields(('miner' in open ? open : fields(await rest(link).get('summary'))).miner);
-  const userPools = Array.isArray(miner.pools) ? restPools(miner.pools) : null;
-  const { pools, idleCause } = poolDetails(userPools);
+  const pools = Array.isArray(miner.pools) ? restPools(miner.pools) : null;
   const status = fields(miner.miner_status);
   const cooling = fields(miner.cooling);
-  const blockCount = amount(miner.found_blocks);
 
   return {
     measures: {
-      ...shareTotals(userPools),
+      ...shareTotals(pools),
       hashrateThs: terahashes(miner.hr_realtime, rateUnit),
       powerW: positive(miner.power_consumption),
       chipTempC: positive(fields(miner.chip_temp).max),
       fanPct: amount(cooling.fan_duty),
       sessionBestDiff: amount(miner.best_share),
-      blockFound: Boolean(blockCount),
     },
     details: {
       pools,
-      blockCount,
-      idleCause: idleCauseOf(status.miner_state) ?? idleCause,
+      blockCount: amount(miner.found_blocks),
+      idleCause: idleCauseOf(status.miner_state),
       faultText: text(status.description),
       boardTempC: positive(fields(miner.pcb_temp).max),
       fansRpm: present(list(cooling.fans).map((fan) => amount(fields(fan).rpm))),

@@ -3,11 +3,9 @@ import type { HttpReply, HttpRequest } from '../../../ports/transport';
 import type { HttpOptions, MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { fields, parseJson } from '../../fields';
-import { refusal } from '../refusal';
+import { refusal, secretsIn } from '../../refusal';
 
 export type Send = MinerLink['http'];
-
-const SECRET_KEYS = ['user', 'pass', 'password'];
 
 const isOk = ({ status }: HttpReply) => status >= 200 && status < 300;
 
@@ -21,14 +19,6 @@ export const jsonRequest = (method: HttpRequest['method'], body: unknown): HttpO
   headers: { 'Content-Type': 'application/json' },
   body: JSON.stringify(body),
 });
-
-/** The workers and passwords anywhere in a request's body. */
-export function secretsIn(body: unknown): string[] {
-  if (typeof body !== 'object' || body === null) return [];
-  return Object.entries(body).flatMap(([key, value]: [string, unknown]) =>
-    typeof value === 'string' && SECRET_KEYS.includes(key) ? value : secretsIn(value)
-  );
-}
 
 /** An error's body is JSON with a reason in it, a bare sentence, or a page that says nothing. */
 function reasonIn(body: string) {

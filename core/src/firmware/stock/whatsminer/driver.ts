@@ -20,7 +20,8 @@ async function recognise(link: MinerLink) {
     const build = await identifyV2(link, version);
     return build && { model: modelName(build.model) };
   }
-  const device = (await hasLikelyPage(link)) ? await askDevice(link) : null;
+  const isWorthTrying = (await unlessClosed(hasLikelyPage(link))) ?? true;
+  const device = isWorthTrying ? await askDevice(link) : null;
   return device && { model: device.identity.model };
 }
 

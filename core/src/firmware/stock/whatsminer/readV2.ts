@@ -2,11 +2,11 @@
 import type { MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { amount, positive, present, text, type Fields } from '../../fields';
-import { buildReport } from '../../report';
 import { ask, askRow } from '../cgminer/ask';
 import { askPools, blockCountOf, countersOf } from '../cgminer/common';
-import { poolDetails, shareTotals } from '../pools';
+import { shareTotals } from '../pools';
 import { terahashes } from '../rates';
+import { stockReport } from '../report';
 import { identityOf } from './identity';
 
 export async function identifyV2(link: MinerLink, version: Fields) {
@@ -28,26 +28,26 @@ export async function readV2(link: MinerLink, version: Fields) {
   const [summary] = rows;
   const identity = identityOf({ ...build, hostname, mac: mac ?? summary?.MAC });
   if (isStopped) {
-    return buildReport(identity, { hashrateThs: 0 }, { idleCause: await askStopCause(link) });
+    const idleCause = await askStopCause(link);
+    return stockReport(identity, { hashrateThs: 0 }, { idleCause, pools: null });
   }
   if (!summary) throw new MinerError('garbled');
-  const livePools = await askPools(link);
-  const { pools, idleCause } = poolDetails(livePools);
+  const pools = await askPools(link);
   const hashrateThs = terahashes(summary['MHS 1m'] ?? summary['HS RT'], 'MH');
 
-  return buildReport(
+  return stockReport(
     identity,
     {
       ...countersOf(summary),
       // Newer builds count shares only by pool.
-      ...('Accepted' in summary ? {} : shareTotals(livePools)),
+      ...('Accepted' in summary ? {} : shareTotals(pools)),
       hashrateThs,
       powerW: positive(summary.Power),
       chipTempC: positive(summary['Chip Temp Max']),
     },
     {
       pools,
-      idleCause: (hashrateThs ? null : await askStopCause(link)) ?? idleCause,
+      idleCause: hashrateThs ? null : await askStopCause(link),
       blockCount: blockCountOf(summary),
       expectedHashrateThs: terahashes(positive(summary['Factory GHS']), 'GH'),
       frequencyMhz: positive(summary.freq_avg),

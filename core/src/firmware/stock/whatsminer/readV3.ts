@@ -2,8 +2,8 @@
 import type { MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { amount, fields, highest, list, parseJson, positive, present } from '../../fields';
-import { buildReport } from '../../report';
-import { livePools, poolDetails } from '../pools';
+import { livePools } from '../pools';
+import { stockReport } from '../report';
 import { identityOf } from './identity';
 
 const PORT = 4433;
@@ -39,19 +39,19 @@ export async function readV3(link: MinerLink) {
   const device = await askDevice(link);
   if (!device) throw new MinerError('not-a-miner');
   const summary = fields((await call(link, 'get.miner.status', 'summary')).summary);
-  const { pools, idleCause } = poolDetails(await askPools(link));
+  const pools = await askPools(link);
 
-  return buildReport(
+  return stockReport(
     device.identity,
     {
-      hashrateThs: device.isOff ? 0 : amount(summary['hash-1min']),
+      hashrateThs: amount(summary['hash-1min']),
       powerW: positive(summary['power-realtime']),
       chipTempC: positive(summary['chip-temp-max']),
       uptimeS: amount(summary.elapsed),
     },
     {
       pools,
-      idleCause: device.isOff ? 'paused' : idleCause,
+      idleCause: device.isOff ? 'paused' : null,
       expectedHashrateThs: positive(summary['factory-hash']),
       frequencyMhz: positive(summary['freq-avg']),
       boardTempC: highest(list(summary['board-temperature']).map(positive)),
