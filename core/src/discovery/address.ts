@@ -25,13 +25,13 @@ export type AddressProblem =
   /** The address and the port field name different ports. */
   | 'two-ports';
 
-/** Drops what is only spelling. A number pad in much of Europe has a comma and no dot. */
+/** Drops what is only spelling. For a dot, many keyboards give a comma or an ideographic stop. */
 export const tidy = (typed: string) =>
   typed
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
-    .replace(/,/g, '.')
+    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069"'`‘’“”<>()]/g, '')
+    .replace(/[,。]/g, '.')
     .split(/([.:/])/)
     .map((part) => part.trim())
     .join('');

@@ -17,6 +17,7 @@ async function setUp() {
     ...network,
     secrets,
     add,
+    refresh: () => fleet.refresh(),
     hosts: () => state().miners.map(({ host }) => host),
     edit: (miner, change) => revise(parts, miner, change),
     async install(model) {
@@ -27,17 +28,30 @@ async function setUp() {
 }
 
 test.each(['bitaxe-gamma', 'nmaxe-gamma', 'lucky-lv07'])(
-  'a %s is not added twice, by its address or by a name',
+  'a %s is not added twice, by its address, a second one or a name',
   async (model) => {
     const { install, add, lan, hosts } = await setUp();
     const { host, miner } = await install(model);
     await lan.plug(lan.at(host), 'miner.local');
-    for (const again of [host, 'miner.local']) {
+    for (const again of [host, await lan.plug(lan.at(host)), 'miner.local']) {
       expect((await add(again)).error).toMatchObject({ reason: 'duplicate', name: miner.name });
     }
     expect(hosts()).toEqual([host]);
   }
 );
+
+test('a miner without a MAC that went missing is known after a reboot at another address', async () => {
+  const { install, add, lan, refresh } = await setUp();
+  const { host, machine, miner } = await install('nmaxe-gamma');
+  machine.faults.reply = 'truncated';
+  await refresh();
+  machine.faults.reply = null;
+  machine.reboot();
+  expect((await add(lan.move(host))).error).toMatchObject({
+    reason: 'duplicate',
+    name: miner.name,
+  });
+});
 
 test('miners without a MAC that booted together are still told apart', async () => {
   const { install, plug, add, hosts } = await setUp();

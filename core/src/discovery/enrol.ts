@@ -1,17 +1,16 @@
 /** Adds a miner, or changes where and how one is reached, once the miner itself has borne it out. */
 import type { MinerClient } from '../firmware/client';
 import type { Address, Endpoint, Login } from '../firmware/driver';
-import type { Measures } from '../firmware/report';
+import type { Details, Measures, Report } from '../firmware/report';
 import type { Fleet, FleetFailure, MinerEdit } from '../fleet/fleet';
 import { addressKey, isSameMachine } from '../fleet/identity';
 import { readLogin } from '../fleet/logins';
-import type { FleetState, Miner, NewMiner } from '../fleet/model';
+import type { FleetState, Miner } from '../fleet/model';
 import type { SecretStore } from '../ports/secrets';
 import { fail, ok, type Result } from '../result';
 import { SECOND_MS } from '../time';
 import { probe, sight, type ProbeFailure, type ProbeOptions } from './probe';
 import type { Sighting } from './recognise';
-import { subnetOf } from './subnet';
 
 /** Two readings of one miner agree on when it booted, give or take the time that a reply takes. */
 const BOOT_TIME_SLACK_MS = 10 * SECOND_MS;
@@ -26,18 +25,20 @@ interface Parts {
 export const minerAt = (miners: readonly Miner[], address: Address) =>
   miners.find((miner) => addressKey(miner) === addressKey(address));
 
-const bestOf = ({ sessionBestDiff, bestDiff }: Measures) => sessionBestDiff ?? bestDiff;
+const bestOf = ({ sessionBestDiff, bestDiff }: Measures) => sessionBestDiff || bestDiff;
 const bootedAt = ({ uptimeS }: Measures, at: number) => at - (uptimeS ?? NaN) * SECOND_MS;
+const workersOf = ({ pools }: Details) => pools.map(({ worker }) => worker).join();
 
-/** Firmware that gives no MAC is known under a second name by its boot time and its best share. */
-function twinWithoutId({ miners, vitals }: FleetState, { host, report }: NewMiner, now: number) {
+/** Firmware that gives no MAC is known at a second address by its names, boot time and best share. */
+function twinWithoutId({ miners, vitals }: FleetState, report: Report, now: number) {
   const { identity, measures } = report;
   if (identity.hardwareId || !bestOf(measures)) return undefined;
-  // Such miners have one network port, so two IP addresses are two machines.
-  const aliases = miners.filter((miner) => !subnetOf(miner.host) || !subnetOf(host));
-  return aliases.find(({ id, model, hostname }) => {
-    const reading = vitals[id]?.reading;
-    if (!reading || model !== identity.model || hostname !== identity.hostname) return false;
+  return miners.find(({ id, model, hostname }) => {
+    const { reading, details, failure } = vitals[id] ?? {};
+    if (!reading || !details || workersOf(details) !== workersOf(report.details)) return false;
+    if (model !== identity.model || hostname !== identity.hostname) return false;
+    // One that is missing may have moved at a reboot, which only its all-time best outlasts.
+    if (failure && measures.bestDiff && reading.bestDiff === measures.bestDiff) return true;
     const gapMs = Math.abs(bootedAt(reading, reading.takenAt) - bootedAt(measures, now));
     return gapMs < BOOT_TIME_SLACK_MS && bestOf(reading) === bestOf(measures);
   });
@@ -60,7 +61,7 @@ export async function enrol(
 
   const probed = await probe(client, where, options);
   if (!probed.ok) return fail({ by: 'miner', ...probed.error });
-  const twin = twinWithoutId(fleet.state.getState(), probed.value, client.clock.now());
+  const twin = twinWithoutId(fleet.state.getState(), probed.value.report, client.clock.now());
   if (twin) return fail({ by: 'fleet', reason: 'duplicate', name: twin.name });
 
   const added = await fleet.addMiner({ ...probed.value, name });

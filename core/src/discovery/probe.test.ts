@@ -52,6 +52,12 @@ test.each([80, 4028])('finds a miner that speaks only raw TCP, given port %i', a
   expect((await probe(client, { host, port })).value).toMatchObject({ port: 80, socketPort: 4028 });
 });
 
+test('finds a Whatsminer whose only open port is that of its newest API', async () => {
+  const { plug, client } = startMinerLan();
+  const { host } = await plug('whatsminer-m60s', { alter: withoutWeb });
+  expect((await probe(client, { host, port: 80 })).value.driverId).toBe('whatsminer');
+});
+
 test.each([
   ['a web server', () => STAND_INS['bitaxe-gamma']()],
   ['a raw socket', () => withoutWeb(STAND_INS['avalon-nano-3s']())],

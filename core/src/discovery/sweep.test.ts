@@ -62,6 +62,18 @@ test('asks a host nothing twice', async () => {
   expect(asked).toEqual([...new Set(asked)]);
 });
 
+test('lists every kind of miner within five replies when all hosts are asked at once', async () => {
+  const { plug, start, clock, listed, requests } = setUp();
+  const miners = await Promise.all(Object.keys(STAND_INS).map((model) => plug(model)));
+  for (const { machine } of miners) machine.faults.latencyMs = 150;
+
+  const finished = start({ hostsAtOnce: HOSTS.length });
+  await clock.advance(5 * 150);
+  expect(listed).toHaveLength(miners.length);
+  await Promise.all([finished, clock.advance(4000)]);
+  expect(requests.filter(({ host }) => host === homeAddress(254))).toHaveLength(1);
+});
+
 test('reports its progress through both passes', async () => {
   const { plug, start, clock } = setUp();
   await plug('bitaxe-gamma');

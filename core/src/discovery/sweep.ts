@@ -54,7 +54,8 @@ export async function sweep(
     return silent;
   }
 
-  const silent = await run('quick', hosts);
+  // The quick pass only makes room sooner for the hosts that wait their turn.
+  const silent = hosts.length > limit.concurrency ? await run('quick', hosts) : hosts;
   if (silent.length && !signal?.aborted) await run('patient', silent);
   return found;
 }
