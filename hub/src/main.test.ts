@@ -49,7 +49,7 @@ describe('probe', () => {
     const { probe, machine } = await serve('bitaxe-gamma');
     machine.faults.reply = 'html';
     const failed = (line) => ({ code: 1, stdout: '', stderr: expect.stringMatching(line) });
-    expect(await Promise.all([hub(probe), hub(['probe', '300.1.1.1'])])).toEqual([
+    expect(await Promise.all([hub(probe), hub(['probe', 'root:hush@300.1.1.1'])])).toEqual([
       failed(/^.*not a miner.*\n$/),
       failed(/^300\.1\.1\.1: .*at most 255\n$/),
     ]);

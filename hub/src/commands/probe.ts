@@ -25,7 +25,9 @@ function toJson({ host, port, report: { identity, measures, details } }: NewMine
 }
 
 async function run(typed: string, { json, user, socketPort }: Options, command: Command) {
-  const refuse = (cause: string) => command.error(printable(`${typed.trim()}: ${cause}`));
+  // A pasted URL may hold a login.
+  const shown = typed.replace(/.*@/s, '').trim();
+  const refuse = (cause: string) => command.error(printable(`${shown}: ${cause}`));
   const address = parseAddress(typed);
   if (!address.ok) return refuse(ADDRESS_PROBLEMS[address.error]);
 
