@@ -105,3 +105,13 @@ describe.each([
     expect([await get(hosts[0]), await call(hosts[0], 4433)]).toEqual(['too-large', 'too-large']);
   });
 });
+
+test('a length-prefixed socket hangs up on plain text, and serves on', async () => {
+  const { transport, close } = await serveStandIn(namedStandIn('one'));
+  onTestFinished(close);
+  const { signal } = new AbortController();
+  const ask = (framing) =>
+    transport.socket({ host: '', port: 4433, text: 'hello', framing, timeoutMs: 5000, signal });
+  await expect(ask('nul-terminated')).rejects.toThrow('unreachable');
+  expect(await ask('length-prefixed')).toBe('one hello');
+});

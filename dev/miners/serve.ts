@@ -41,11 +41,13 @@ const httpServerOf = (standIn: StandIn) =>
 function socketServerOf({ machine }: StandIn, api: SocketApi) {
   function attend(socket: Socket) {
     const reader = createFrameReader(api.framing);
-    socket.on('data', (packet) => {
+    async function take(packet: Buffer) {
       // cgminer takes the first packet for the whole request.
       const request = api.framing === 'length-prefixed' ? reader.push(packet) : String(packet);
-      if (request !== null) void respondToSocket(machine, api, request, lineOf(socket));
-    });
+      if (request !== null) await respondToSocket(machine, api, request, lineOf(socket));
+    }
+    // A request in another protocol is hung up on.
+    socket.on('data', (packet) => void take(packet).catch(() => socket.destroy()));
   }
 
   let lastClientGone: Promise<unknown> = Promise.resolve();
