@@ -9,7 +9,7 @@ import { IconButton } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Screen } from '@/components/Screen';
 
-/** The screen for such a list. On Android, a scroller outside the gesture root steals the drag. */
+/** The screen that such a list needs. On Android a scroller outside this root steals the drag. */
 export function ReorderScreen(props: ComponentProps<typeof Screen>) {
   return (
     <GestureHandlerRootView>
@@ -66,20 +66,18 @@ export function ReorderList<Item>({ items, keyOf, nameOf, renderItem, onReorder 
   }
 
   return (
-    <GestureHandlerRootView style={{ flexGrow: 0 }}>
-      <Sortable.Grid
-        customHandle
-        columns={1}
-        rowGap={8}
-        dragActivationDelay={0}
-        // By default a quick flick of the handle cancels the drag.
-        dragActivationFailOffset={Infinity}
-        activeItemScale={1.02}
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={renderRow}
-        onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && onReorder(data)}
-      />
-    </GestureHandlerRootView>
+    <Sortable.Grid
+      customHandle
+      columns={1}
+      rowGap={8}
+      dragActivationDelay={0}
+      // By default a quick flick of the handle cancels the drag.
+      dragActivationFailOffset={Infinity}
+      activeItemScale={1.02}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      onDragEnd={({ data, fromIndex, toIndex }) => fromIndex !== toIndex && onReorder(data)}
+    />
   );
 }
