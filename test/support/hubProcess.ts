@@ -7,7 +7,10 @@ import manifest from '../../package.json';
 
 const ROOT = join(import.meta.dirname, '../..');
 /** Those of `npm run hub`. npm itself is left out, so that a signal reaches the hub. */
-const NODE_FLAGS = manifest.scripts.hub.split(' ').slice(1, -1);
+const NODE_FLAGS = manifest.scripts.hub
+  .replace(/^.*node /, '')
+  .split(' ')
+  .slice(0, -1);
 
 export function runHub(args: string[], preloads: string[] = []) {
   const execArgv = [...NODE_FLAGS, ...preloads.flatMap((name) => ['--import', name])];
