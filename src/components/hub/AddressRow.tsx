@@ -25,7 +25,7 @@ export function AddressRow({ url }: { url: string }) {
 
   return (
     <>
-      <Row label={t('hub.state.address')} value={url} onPress={() => setOpen(true)} />
+      <Row label={t('hub.state.address')} hint={url} onPress={() => setOpen(true)} />
       <Sheet open={isOpen} title={t('hub.move.title')} onClose={() => setOpen(false)}>
         <FormField
           control={control}
