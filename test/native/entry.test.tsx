@@ -1,3 +1,5 @@
+import './timers';
+
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { defineTask } from 'expo-task-manager';
@@ -8,15 +10,6 @@ import { STAND_INS } from '../../dev/miners/standIns';
 import { lan } from './phone';
 
 const PATIENT = { timeout: 30_000 };
-
-// The app never shuts down, so its timers would keep Jest waiting.
-const timers = [];
-const startTimer = globalThis.setTimeout;
-globalThis.setTimeout = (...given) => {
-  timers.push(startTimer(...given));
-  return timers.at(-1);
-};
-afterAll(() => timers.forEach(clearTimeout));
 
 const press = async (name, role = 'button') =>
   fireEvent.press((await screen.findAllByRole(role, { name }, PATIENT)).at(-1));
