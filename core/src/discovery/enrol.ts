@@ -68,21 +68,22 @@ export async function enrol(
   return added.ok ? added : fail({ by: 'fleet', ...added.error });
 }
 
-/** The miner's login goes only to a host that answers as its firmware. */
+/** The stored login goes only to the miner's own firmware. New firmware gets one that was typed. */
 async function findAgain(
-  { client, fleet }: Parts,
+  { client, fleet, secrets }: Parts & { secrets: SecretStore },
   miner: Miner,
   where: Address | Endpoint,
-  login: Login | null
-): Promise<Result<Endpoint, ProbeFailure>> {
+  typed: Login | undefined
+): Promise<Result<MinerEdit, ProbeFailure>> {
   const sighting = await sight(client, where);
   if (!sighting.ok) return sighting;
   const { endpoint, driver } = sighting.value;
-  if (driver.id !== miner.driverId) return fail({ reason: 'wrong-machine' });
+  if (driver.id !== miner.driverId && !typed) return fail({ reason: 'wrong-machine' });
+  const login = typed ?? (await readLogin(secrets, miner.id));
   const read = await client.read({ ...endpoint, driverId: driver.id }, { login });
   if (!read.ok) return read;
   const isSame = isSameMachine(miner, read.value.identity, fleet.state.getState().miners);
-  return isSame ? ok(endpoint) : fail({ reason: 'wrong-machine' });
+  return isSame ? ok({ endpoint, driverId: driver.id }) : fail({ reason: 'wrong-machine' });
 }
 
 export async function revise(
@@ -91,16 +92,16 @@ export async function revise(
   { address, ...edit }: Pick<MinerEdit, 'name' | 'coin' | 'login'> & { address?: Address }
 ): Promise<Result<void, EnrolFailure>> {
   const moved = address && addressKey(address) !== addressKey(miner) ? address : null;
-  let endpoint: Endpoint | undefined;
+  let site: MinerEdit = {};
   if (moved ?? edit.login) {
-    const login = edit.login ?? (await readLogin(parts.secrets, miner.id));
-    const found = await findAgain(parts, miner, moved ?? miner, login);
+    const found = await findAgain(parts, miner, moved ?? miner, edit.login);
     // A login for a miner that is out of reach is kept untried; its next poll will try it.
     if (!found.ok && (moved ?? found.error.reason === 'login-refused')) {
       return fail({ by: 'miner', ...found.error });
     }
-    if (found.ok && moved) endpoint = found.value;
+    const isElsewhere = found.ok && (moved ?? found.value.driverId !== miner.driverId);
+    if (isElsewhere) site = found.value;
   }
-  const saved = await parts.fleet.editMiner(miner.id, { ...edit, endpoint });
+  const saved = await parts.fleet.editMiner(miner.id, { ...edit, ...site });
   return saved.ok ? saved : fail({ by: 'fleet', ...saved.error });
 }
