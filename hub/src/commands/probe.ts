@@ -2,10 +2,11 @@
 import { parseAddress } from '@pitlamp/core/discovery/address';
 import { probe } from '@pitlamp/core/discovery/probe';
 import type { NewMiner } from '@pitlamp/core/fleet/model';
+import { oneLine } from '@pitlamp/core/oneLine';
 import { Command } from 'commander';
 
 import { ADDRESS_PROBLEMS, describeReport, FAILURES } from './probeWording';
-import { client, printable, socketPortOption } from './reaching';
+import { client, socketPortOption } from './reaching';
 
 interface Options {
   json?: boolean;
@@ -27,7 +28,7 @@ function toJson({ host, port, report: { identity, measures, details } }: NewMine
 async function run(typed: string, { json, user, socketPort }: Options, command: Command) {
   // A pasted URL may hold a login.
   const shown = typed.replace(/.*@/s, '').trim();
-  const refuse = (cause: string) => command.error(printable(`${shown}: ${cause}`));
+  const refuse = (cause: string) => command.error(oneLine(`${shown}: ${cause}`));
   const address = parseAddress(typed);
   if (!address.ok) return refuse(ADDRESS_PROBLEMS[address.error]);
 
@@ -40,7 +41,7 @@ async function run(typed: string, { json, user, socketPort }: Options, command: 
     return refuse(detail ? `${FAILURES[reason]} (${detail})` : FAILURES[reason]);
   }
   const lines = json ? [toJson(miner.value)] : describeReport(miner.value.report);
-  console.log(lines.map(printable).join('\n'));
+  console.log(lines.map(oneLine).join('\n'));
 }
 
 export const probeCommand = new Command('probe')

@@ -23,6 +23,3 @@ export const portOption = (flag: string, description: string) =>
 
 export const socketPortOption = () =>
   portOption('--socket-port', `the port of the raw socket API, if not ${USUAL_PORTS.socketPort}`);
-
-/** A miner's own words could hold line breaks, or escape codes that a terminal would obey. */
-export const printable = (line: string) => line.replace(/\p{Cc}/gu, ' ');

@@ -3,9 +3,10 @@ import { formatAddress, USUAL_PORTS } from '@pitlamp/core/discovery/address';
 import type { Sighting } from '@pitlamp/core/discovery/recognise';
 import { hostsOf, parseSubnet, type SubnetProblem } from '@pitlamp/core/discovery/subnet';
 import { sweep } from '@pitlamp/core/discovery/sweep';
+import { oneLine } from '@pitlamp/core/oneLine';
 import { Command } from 'commander';
 
-import { client, portOption, printable, socketPortOption } from './reaching';
+import { client, portOption, socketPortOption } from './reaching';
 
 /** A whole /24. Four times as many would overflow the table in which Linux keeps its neighbours. */
 const HOSTS_AT_ONCE = 256;
@@ -27,12 +28,12 @@ function lineOf({ endpoint, model }: Sighting, json = false) {
 
 async function run(typed: string, { json, ...ports }: Options, command: Command) {
   const subnet = parseSubnet(typed);
-  if (!subnet.ok) command.error(printable(`${typed.trim()}: ${SUBNET_PROBLEMS[subnet.error]}`));
+  if (!subnet.ok) command.error(oneLine(`${typed.trim()}: ${SUBNET_PROBLEMS[subnet.error]}`));
 
   const found = await sweep(client, hostsOf(subnet.value), {
     hostsAtOnce: HOSTS_AT_ONCE,
     ports: { ...USUAL_PORTS, ...ports },
-    onFound: (sighting) => console.log(printable(lineOf(sighting, json))),
+    onFound: (sighting) => console.log(oneLine(lineOf(sighting, json))),
   });
   if (!json) console.error(`Miners found in ${subnet.value}: ${found.length}`);
 }
