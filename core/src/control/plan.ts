@@ -9,7 +9,7 @@ import type {
 import type { MinerLink } from '../firmware/driver';
 import type { Report } from '../firmware/report';
 import type { Result } from '../result';
-import type { Caution, Obstacle, Summary } from './model';
+import type { Caution, Obstacle, PoolLine, Summary } from './model';
 
 export type Topic = Summary['kind'];
 
@@ -45,5 +45,7 @@ export type Planned = Result<Plan, Obstacle>;
 
 export interface Job {
   topic: Topic;
+  /** The list that a pool edit is meant to leave, which alone raises no alert. */
+  pools?: PoolLine[];
   plan(sight: Sight): Planned | Promise<Planned>;
 }

@@ -129,9 +129,14 @@ export function createPools(
       );
       if (doubted.length) await store(minerId, trusted);
 
-      const job: Job = { topic: 'pools', plan: (sight) => planPools(change, sight) };
+      const sent = sentPools(change);
+      const job: Job = {
+        topic: 'pools',
+        pools: sent.map(lineOf),
+        plan: (sight) => planPools(change, sight),
+      };
       const written = await write(minerId, job, credentials);
-      if (tookHold(written)) await store(minerId, sentPools(change));
+      if (tookHold(written)) await store(minerId, sent);
       else if (!written.ok && doubted.length) await store(minerId, basis.saved);
       return written;
     },

@@ -1,6 +1,7 @@
 /** The user's own presets. Each belongs to a model, and is offered on every miner of that model. */
 import { z } from 'zod';
 
+import { nameSchemaOf } from '../oneLine';
 import type { Database } from '../storage/database';
 import { tuningSchema } from './model';
 
@@ -8,7 +9,7 @@ export const MAX_PRESET_NAME_LENGTH = 40;
 
 export const savedPresetSchema = z.object({
   id: z.string(),
-  name: z.string().trim().min(1).max(MAX_PRESET_NAME_LENGTH),
+  name: nameSchemaOf(MAX_PRESET_NAME_LENGTH),
   model: z.string(),
   tuning: tuningSchema,
 });

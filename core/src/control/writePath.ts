@@ -5,7 +5,7 @@ import { SECOND_MS } from '../time';
 import { logChange } from './changeLog';
 import { failureOf, type Obstacle, type Outcome } from './model';
 import type { ControlParts } from './parts';
-import type { Job, Plan, Topic } from './plan';
+import type { Job, Plan } from './plan';
 import { readBack } from './readBack';
 import type { Credentials, Visits } from './visits';
 
@@ -36,15 +36,15 @@ export function tookHold(written: Written) {
 }
 
 export function createWritePath({ db, clock, fleet }: ControlParts, visits: Visits): Write {
-  const announce = (minerId: string, topic: Topic) =>
+  const announce = (minerId: string, { topic, pools }: Job) =>
     new Promise<void>((resolve) => {
       if (topic === 'identify') return resolve();
       const stopTimer = clock.after(ANNOUNCE_WAIT_MS, resolve);
-      void fleet.announceChange(minerId, topic).then(stopTimer).then(resolve);
+      void fleet.announceChange(minerId, topic, pools).then(stopTimer).then(resolve);
     });
 
   return async (minerId, job, credentials = {}) => {
-    await announce(minerId, job.topic);
+    await announce(minerId, job);
 
     const sent: { plan?: Plan; logOutcome?: ReturnType<typeof logChange> } = {};
     const reply = await visits.write(minerId, job.topic, credentials, async (sight, link) => {
