@@ -249,7 +249,7 @@ describe('retention', () => {
     const { clock, record, prune, restart, rowCount } = await setUp();
     await prune();
     await record({ a: { hashrateThs: 1 } }, 7);
-    for (let week = 0; week < 3; week += 1) {
+    for (let week = 0; week < 6; week += 1) {
       clock.shiftWallTime(7 * DAY_MS);
       restart();
       await prune();
@@ -279,6 +279,18 @@ it.each([HOUR_MS, DAY_MS, 400 * DAY_MS, -DAY_MS, -400 * DAY_MS])(
     expect(await readAll()).toEqual(before);
   }
 );
+
+it('loses nothing to a clock that is set wrongly several times in a row', async () => {
+  const { clock, poll, prune, means } = await setUp();
+  await prune();
+  await poll(20, { a: { hashrateThs: 1 } }, DAY_MS);
+  const before = await means('a', '1y');
+  for (const days of [400, 400, -30, 5, 2, -777]) {
+    clock.shiftWallTime(days * DAY_MS);
+    await prune();
+  }
+  expect(await means('a', '1y')).toEqual(before);
+});
 
 it('counts nothing of a transaction that was rolled back', async () => {
   const { db, clock, poll, read } = await setUp();

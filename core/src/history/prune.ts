@@ -1,26 +1,31 @@
 /** Deletes what is past its time, without letting a wrong clock delete anything else. */
+import { z } from 'zod';
+
 import type { Database } from '../storage/database';
 import { DAY_MS } from '../time';
 import { LEVELS, ROLLED_UP_LEVELS } from './levels';
 
-const PROOF_MS = 3 * DAY_MS;
+/** A time is believed once the host has gone on from it on this many later days. */
+const DAYS_OF_PROOF = 5;
 const SAMPLES_KEPT_MS = LEVELS['1h'].spanMs;
+
+const claimsSchema = z.array(z.number());
 
 /**
  * The time that has surely been reached. Time spent running counts at once. A leap of the wall
- * clock looks just like a closed app, so it counts only once the clock has kept to it for days.
+ * clock looks just like a closed app, so it waits for its proof, to which a leap adds only a day.
  */
 async function advanceTrustedTime(trx: Database, now: number, ranMs: number) {
   const stored = await trx.selectFrom('pruning').selectAll().executeTakeFirst();
-  const { trustedAt, claimedAt } = stored ?? { trustedAt: now, claimedAt: now };
-  const proven = Math.abs(now - claimedAt) >= PROOF_MS;
-  const next = {
-    id: 1,
-    trustedAt: Math.min(now, Math.max(trustedAt + ranMs, proven ? claimedAt : 0)),
-    claimedAt: proven ? now : claimedAt,
-  } as const;
-  await trx.replaceInto('pruning').values(next).execute();
-  return next.trustedAt;
+  const claims = claimsSchema.parse(JSON.parse(stored?.claims ?? '[]')).filter((at) => at <= now);
+  if (now - (claims.at(-1) ?? -Infinity) >= DAY_MS) claims.push(now);
+  const proven = claims.splice(0, claims.length - DAYS_OF_PROOF);
+  const trustedAt = Math.min(now, Math.max((stored?.trustedAt ?? now) + ranMs, ...proven));
+  await trx
+    .replaceInto('pruning')
+    .values({ id: 1, trustedAt, claims: JSON.stringify(claims) })
+    .execute();
+  return trustedAt;
 }
 
 interface Occasion {

@@ -16,5 +16,6 @@ interface RollUp extends Record<`${Metric}${'Sum' | 'Count' | 'Min' | 'Max'}`, n
 export interface HistoryTables {
   samples: Sample & { rolledUp: Generated<0 | 1> };
   rollUps: RollUp;
-  pruning: { id: 1; trustedAt: number; claimedAt: number };
+  /** `claims` is a JSON list of what the wall clock said on the latest days of use, oldest first. */
+  pruning: { id: 1; trustedAt: number; claims: string };
 }

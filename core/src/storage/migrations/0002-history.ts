@@ -29,6 +29,6 @@ export async function up(db: Kysely<unknown>) {
   await sql`create table pruning (
     id integer primary key check (id = 1),
     trustedAt integer not null,
-    claimedAt integer not null
+    claims text not null
   )`.execute(db);
 }
