@@ -1,5 +1,5 @@
 /** What each tier allows. The engine is handed the limits and knows no tier. */
-import type { AlertType } from './alerts/model';
+import { alertTypeSchema, type AlertType } from './alerts/model';
 import type { HistoryRange } from './history/model';
 
 export type Tier = 'free' | 'premium';
@@ -25,14 +25,7 @@ export const TIERS: Record<Tier, TierLimits> = {
     maxMiners: 100,
     historyRanges: ['1h', '24h', '7d', '30d', '1y'],
     retentionDays: 365,
-    alertTypes: [
-      'block-found',
-      'new-best-diff',
-      'offline',
-      'over-temp',
-      'not-hashing',
-      'pool-changed',
-    ],
+    alertTypes: alertTypeSchema.options,
     features: ['tuning', 'bulk-changes', 'hub'],
   },
 };

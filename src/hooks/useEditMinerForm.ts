@@ -8,6 +8,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { useFleet } from '@/hooks/useFleet';
 import { useRuntime } from '@/hooks/useRuntime';
 import { enrolFailureText, formProblemText } from '@/i18n/enrolText';
 
@@ -16,6 +17,9 @@ export function useEditMinerForm(miner: Miner) {
   const { client, fleet, services } = useRuntime();
   const { name, coin } = miner;
   const gate = client.drivers.find(({ id }) => id === miner.driverId)?.login;
+  // A miner that no longer answers as its firmware may have been given one that has a login.
+  const pollFailure = useFleet(({ vitals }) => vitals[miner.id]?.failure?.reason);
+  const mayBeReflashed = pollFailure !== undefined && pollFailure !== 'timeout';
   const user = gate?.factory?.user ?? '';
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(editMinerForm(formProblemText)),
@@ -49,6 +53,6 @@ export function useEditMinerForm(miner: Miner) {
     submit: () => isSubmitting || save(),
     isUnsaved: isDirty && !isSubmitSuccessful,
     failure: errors.root?.message,
-    hasLogin: gate !== undefined,
+    hasLogin: gate !== undefined || mayBeReflashed,
   };
 }

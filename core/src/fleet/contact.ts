@@ -5,6 +5,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 
 export const POLL_INTERVAL_MS = 10 * SECOND_MS;
 const MISSES_TO_OFFLINE = 3;
+export const SILENCE_TO_OFFLINE_MS = MISSES_TO_OFFLINE * POLL_INTERVAL_MS;
 /** Polls closer together than this, as from pulling to refresh, count as one. */
 const MIN_MISS_SPACING_MS = 0.9 * POLL_INTERVAL_MS;
 /** The wait before each of the first searches for a lost miner. Later ones are hourly. */
@@ -33,6 +34,9 @@ export const NEW_CONTACT: Contact = {
 };
 
 export const isOffline = ({ misses }: Contact) => misses >= MISSES_TO_OFFLINE;
+
+/** The poll that is under way decides whether it is offline. */
+export const isOnLastPoll = ({ misses }: Contact) => misses === MISSES_TO_OFFLINE - 1;
 
 /** Offline beyond doubt: on a café's network with the same addresses, a miner is only offline. */
 export const isLost = ({ witnessedMisses }: Contact) => witnessedMisses >= MISSES_TO_OFFLINE;

@@ -2,7 +2,7 @@
 import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { ownChangeSchema } from '../alerts/baseline';
+import type { AnnouncedPools, ownChangeSchema } from '../alerts/baseline';
 import type { AlertRule } from '../alerts/model';
 import type { HistoryQuery, Series } from '../history/model';
 import type { Result } from '../result';
@@ -34,6 +34,7 @@ export interface Fleet {
   saveRule(rule: Omit<AlertRule, 'id'>): FleetResult;
   removeRule(ruleId: string): FleetResult;
   dismissEvent(eventId: string): FleetResult;
-  announceChange(minerId: string, change: OwnChange): FleetResult;
+  /** Of the pool lists that the miner may show afterwards, only `pools` raises no alert. */
+  announceChange(minerId: string, change: OwnChange, pools?: AnnouncedPools): FleetResult;
   readHistory(query: HistoryQuery): FleetResult<Series>;
 }

@@ -126,3 +126,53 @@ describe('a phone with a hub', () => {
     expect(phone.state().miners.map(({ name }) => name)).toEqual(['B']);
   });
 });
+
+it('a phone that was closed through several outages is told how things stand now', async () => {
+  const { phone, hub, a, sync } = await paired();
+  const b = await hub.add('B');
+  for (const reply of ['silent', null, 'silent', null, 'silent'] as const) {
+    a.machine.faults.reply = reply;
+    hub.clock.shiftWallTime(15 * MINUTE_MS);
+    await hub.watch(MINUTE_MS);
+  }
+  for (const reply of ['silent', null] as const) {
+    b.machine.faults.reply = reply;
+    hub.clock.shiftWallTime(15 * MINUTE_MS);
+    await hub.watch(MINUTE_MS);
+  }
+  await sync();
+  await sync();
+  expect(phone.told()).toEqual(['offline began A B', 'offline over B']);
+  expect(phone.state().events).toHaveLength(7);
+});
+
+describe('pairing a miner that has no hardware id', () => {
+  const nameless = { identity: { hardwareId: null } };
+  const namesOn = (host) => host.state().miners.map(({ name }) => name);
+
+  it('keeps it apart from another that was given its address', async () => {
+    const { phone, hub, roster } = await twoHosts();
+    const [a, b] = [await phone.add('A', nameless), await phone.add('B')];
+    await phone.watch(1000);
+    phone.lan.move(b.host, a.host);
+    await phone.watch(30_000);
+    expect(b.miner().host).toBe(a.miner().host);
+
+    for (let pairing = 0; pairing < 2; pairing += 1) {
+      const merged = await hub.engine.mergeRoster(roster(), { source: 'pairing' });
+      expect(merged.value.ids).toEqual({ [a.id]: a.id, [b.id]: b.id });
+    }
+    expect(namesOn(hub)).toEqual(['A', 'B']);
+  });
+
+  it('knows it again though its address was edited while the phone was unpaired', async () => {
+    const { phone, hub, roster } = await twoHosts();
+    const a = await phone.add('A', nameless);
+    await hub.engine.mergeRoster(roster(), { source: 'pairing' });
+    await phone.engine.editMiner(a.id, {
+      endpoint: { ...a.miner(), host: phone.lan.move(a.host) },
+    });
+    await hub.engine.mergeRoster(roster(), { source: 'pairing' });
+    expect(namesOn(hub)).toEqual(['A']);
+  });
+});

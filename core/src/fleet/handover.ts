@@ -37,9 +37,9 @@ export function createHandover({ ledger, keyring, outbox, watch, newId }: Parts)
   }
 
   async function addLogins(logins: NonNullable<MergeOptions['logins']>, ids: MergeOutcome['ids']) {
-    for (const [theirId, login] of Object.entries(logins)) {
-      const id = ids[theirId];
-      if (id && !(await keyring.read(id)) && !(await keyring.write(id, login))) return false;
+    for (const [theirId, id] of Object.entries(ids)) {
+      const login = logins[theirId];
+      if (login && !(await keyring.read(id)) && !(await keyring.write(id, login))) return false;
     }
     return true;
   }

@@ -20,10 +20,11 @@ type MinerCommands = Pick<Fleet, 'addMiner' | 'editMiner' | 'removeMiner' | 'reo
 
 export function createMinerCommands(parts: Parts): MinerCommands {
   const { client, clock, newId, ledger, keyring, watch } = parts;
+  const driverOf = (driverId?: string) => client.drivers.find(({ id }) => id === driverId);
   return {
     async addMiner(input) {
       const candidate = newMinerSchema.safeParse(input).data;
-      const driver = client.drivers.find(({ id }) => id === candidate?.driverId);
+      const driver = driverOf(candidate?.driverId);
       if (!candidate || !driver) return fail({ reason: 'invalid' });
 
       const id = newId();
@@ -49,7 +50,8 @@ export function createMinerCommands(parts: Parts): MinerCommands {
 
     async editMiner(minerId, input) {
       const edit = minerEditSchema.safeParse(input).data;
-      if (!edit) return fail({ reason: 'invalid' });
+      if (!edit || (edit.driverId !== undefined && !driverOf(edit.driverId)))
+        return fail({ reason: 'invalid' });
       if (edit.login) {
         const tried = withMinerEdit(ledger.current(), minerId, edit);
         if (!tried.ok) return tried;

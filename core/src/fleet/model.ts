@@ -6,15 +6,19 @@ import { coinSymbolSchema } from '../coins/model';
 import { endpointSchema, loginSchema, minerKindSchema } from '../firmware/driver';
 import { minerFailureSchema } from '../firmware/failure';
 import { detailsSchema, identitySchema, measuresSchema, reportSchema } from '../firmware/report';
+import { nameSchemaOf } from '../oneLine';
 
 export const MAX_NAME_LENGTH = 60;
 
 const targetSchema = endpointSchema.extend({ driverId: z.string() });
-const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
+const nameSchema = nameSchemaOf(MAX_NAME_LENGTH);
 
 export const minerSchema = z.object({
-  /** Becomes part of keys in the secret store, which take few characters. */
-  id: z.string().regex(/^[A-Za-z0-9][\w.-]{0,63}$/),
+  /** Becomes part of keys in the secret store, which take few characters, and a key of records. */
+  id: z
+    .string()
+    .regex(/^[A-Za-z0-9][\w.-]{0,63}$/)
+    .refine((id) => !(id in Object.prototype)),
   name: nameSchema,
   ...targetSchema.shape,
   ...identitySchema.shape,
@@ -70,7 +74,7 @@ export const newMinerSchema = targetSchema.extend({
 export type NewMiner = z.infer<typeof newMinerSchema>;
 
 export const minerEditSchema = minerSchema
-  .pick({ name: true, coin: true, mutedUntil: true })
+  .pick({ name: true, coin: true, mutedUntil: true, driverId: true })
   .extend({ endpoint: endpointSchema, login: loginSchema })
   .partial();
 

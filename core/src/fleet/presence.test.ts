@@ -28,6 +28,33 @@ describe('a silent miner', () => {
     expect(rig.told()).toEqual(['offline began A', 'offline over A']);
   });
 
+  it('is offline 30 s after its last reply, but alerts only if the third poll fails', async () => {
+    const { rig, a } = await twoMiners();
+    await rig.watch(1);
+    rig.lan.unplug(a.host);
+    await rig.watch(29_000);
+    expect(a.vitals().status).toBe('online');
+    a.machine.faults.latencyMs = 5000;
+    await rig.lan.plug(a.standIn, a.host);
+    await rig.watch(3000);
+    expect(a.vitals().status).toBe('offline');
+    await rig.watch(MINUTE_MS);
+    expect(a.vitals().status).toBe('online');
+    expect(rig.state().events).toEqual([]);
+  });
+
+  it('never shows as offline for two lost polls', async () => {
+    const { rig, a } = await twoMiners();
+    const statuses = new Set();
+    rig.engine.state.subscribe(() => statuses.add(a.vitals().status));
+    await rig.watch(1);
+    a.machine.faults.reply = 'silent';
+    await rig.watch(29_000);
+    Object.assign(a.machine.faults, { reply: null, latencyMs: 400 });
+    await rig.watch(MINUTE_MS);
+    expect([...statuses]).toEqual(['online']);
+  });
+
   it('alerts even as the only miner, while the connection stays up', async () => {
     const rig = await createEngineRig();
     const a = await rig.add('A');

@@ -6,9 +6,17 @@ import { hasRebooted, isRecent, type Scene } from '../alerts/observation';
 import type { MinerFailure } from '../firmware/failure';
 import type { Report } from '../firmware/report';
 import { MINUTE_MS } from '../time';
-import { isLost, isOffline, withAnswer, withoutMisses, type Contact } from './contact';
+import {
+  isLost,
+  isOffline,
+  isOnLastPoll,
+  SILENCE_TO_OFFLINE_MS,
+  withAnswer,
+  withoutMisses,
+  type Contact,
+} from './contact';
 import type { Vitals } from './model';
-import type { Dossier } from './snapshot';
+import { dossiersOf, withDossiers, type Dossier, type Snapshot } from './snapshot';
 
 /** A miner may go on answering for a moment after it has accepted a restart. */
 const SHUTDOWN_MS = MINUTE_MS;
@@ -71,6 +79,20 @@ export function afterMiss(before: Dossier, failure: MinerFailure, contact: Conta
   const restarting = before.vitals.restarting && isRecent(before.baseline.announcedAt.restart, now);
   const status = restarting ? 'unknown' : statusOf(before.vitals, contact, now);
   return { ...before, contact, vitals: { ...before.vitals, status, failure, restarting } } as const;
+}
+
+/** After 30 s of silence a miner shows as offline. Its alert waits for the last poll to fail. */
+export function withSilentOffline(snapshot: Snapshot, tryingSince: number, now: number) {
+  const silent = dossiersOf(snapshot).filter(
+    ({ contact, vitals }) =>
+      isOnLastPoll(contact) &&
+      !vitals.restarting &&
+      now - Math.max(vitals.lastSeenAt ?? 0, tryingSince) >= SILENCE_TO_OFFLINE_MS
+  );
+  return withDossiers(
+    snapshot,
+    silent.map((one) => ({ ...one, vitals: { ...one.vitals, status: 'offline' } }))
+  );
 }
 
 /** Raises the offline alert if the miner is lost. */

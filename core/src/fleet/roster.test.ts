@@ -111,3 +111,16 @@ it('after a lapse polls the first three in the user’s order, and deletes nothi
   expect(await polled()).toBe('EABCD');
   expect(rig.state().events).toEqual([]);
 });
+
+it('a name is one line of text, whether it was typed or is the miner’s own', async () => {
+  const rig = await createEngineRig();
+  const { id } = await rig.add('Shed\r\nleft\u0000');
+  for (const hostname of ['axe\u001b\u202eone', '\u0007']) {
+    await rig.engine.addMiner((await rig.plug({ hostname })).candidate);
+  }
+  expect(await rig.engine.editMiner(id, { name: '\u0008' })).toEqual(refusal('invalid'));
+  const names = () => rig.state().miners.map(({ name }) => name);
+  expect(names()).toEqual(['Shed left', 'axe one', 'plain']);
+  await rig.relaunch();
+  expect(names()).toEqual(['Shed left', 'axe one', 'plain']);
+});

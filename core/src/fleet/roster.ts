@@ -3,6 +3,7 @@ import { HEAT_THRESHOLD_C } from '../alerts/model';
 import { identifyRule } from '../alerts/rules';
 import { coinsFor, DEFAULT_COIN } from '../coins/model';
 import type { Driver } from '../firmware/driver';
+import { oneLine } from '../oneLine';
 import { fail, ok, type Result } from '../result';
 import { NEW_CONTACT } from './contact';
 import type { FleetFailure, MinerEdit } from './fleet';
@@ -25,7 +26,9 @@ const MAX_STEM_LENGTH = MAX_NAME_LENGTH - 5;
 /** Hostnames repeat: every new miner of one make may call itself the same. */
 function freeName({ report: { identity } }: NewMiner, driver: Driver, miners: readonly Miner[]) {
   const stem =
-    (identity.hostname ?? identity.model).slice(0, MAX_STEM_LENGTH).trim() || driver.label;
+    oneLine(identity.hostname ?? identity.model)
+      .slice(0, MAX_STEM_LENGTH)
+      .trim() || driver.label;
   const taken = new Set(miners.map(({ name }) => name));
   let name = stem;
   for (let count = 2; taken.has(name); count += 1) name = `${stem} ${count}`;
@@ -75,7 +78,8 @@ export function withMinerEdit(snapshot: Snapshot, minerId: string, edit: MinerEd
     return fail({ reason: 'invalid' });
   }
 
-  const miner = { ...before, ...edit.endpoint, name, coin, mutedUntil };
+  const driverId = edit.driverId ?? before.driverId;
+  const miner = { ...before, ...edit.endpoint, name, coin, mutedUntil, driverId };
   const hasMoved = addressKey(miner) !== addressKey(before);
   const twin = hasMoved && minersOf(snapshot).find((one) => addressKey(one) === addressKey(miner));
   if (twin) return fail({ reason: 'duplicate', name: twin.name });

@@ -48,6 +48,7 @@ export const unlessEqual = <T>(before: T | undefined, after: T) =>
 
 /** Replaces some dossiers in place. */
 export function withDossiers(snapshot: Snapshot, changed: readonly Dossier[]): Snapshot {
+  if (!changed.length) return snapshot;
   const dossiers = new Map(snapshot.dossiers);
   for (const dossier of changed) dossiers.set(dossier.miner.id, dossier);
   return { ...snapshot, dossiers };

@@ -100,7 +100,8 @@ it.each<[Sketch, object, boolean]>([
   [{ blockCount: 0 }, {}, true],
   [{ sessionBestDiff: 1 }, { BTC: 1e14 }, true],
   [{ sessionBestDiff: 1 }, {}, false],
-  [{ bestDiff: 1 }, { BTC: 1e14 }, false],
+  [{ bestDiff: 1 }, { BTC: 1e14 }, true],
+  [{}, { BTC: 1e14 }, false],
   [{ sessionBestDiff: 1, networkDifficulty: 9, algorithm: 'scrypt' }, {}, false],
 ])('a block on %j with the difficulties %j can be detected: %s', (sketch, difficulties, can) => {
   const miner = { algorithm: sketch.algorithm ?? 'sha256d', coin: 'BTC' } as const;

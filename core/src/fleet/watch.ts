@@ -3,7 +3,7 @@ import { showsBlock } from '../alerts/judge';
 import type { Outbox } from '../alerts/outbox';
 import { ok } from '../result';
 import { SECOND_MS } from '../time';
-import { POLL_INTERVAL_MS, withoutMisses } from './contact';
+import { isOnLastPoll, POLL_INTERVAL_MS, withoutMisses } from './contact';
 import { createFinder } from './finder';
 import { findByHardware } from './identity';
 import { sceneOf, takeIn } from './intake';
@@ -11,12 +11,15 @@ import type { Ledger } from './ledger';
 import type { Miner } from './model';
 import type { EngineParts } from './parts';
 import { createPoller } from './poller';
+import { withSilentOffline } from './presence';
 import type { Poll, Reader, Answer } from './reader';
 import { dossiersOf, minersOf, withDossiers, type Dossier, type Snapshot } from './snapshot';
 import { createWhereabouts } from './whereabouts';
 
 /** The system ends a background task after about 30 s, and the widget needs its share. */
 const BACKGROUND_BUDGET_MS = 22 * SECOND_MS;
+/** How long the poll that falls on the 30th second of silence may take before that counts. */
+const GRACE_MS = SECOND_MS;
 
 interface Parts extends EngineParts {
   ledger: Ledger;
@@ -28,7 +31,7 @@ interface Parts extends EngineParts {
 function forgetMisses(snapshot: Snapshot) {
   const missing = dossiersOf(snapshot).filter(({ contact }) => contact.misses);
   const forgiven = missing.map((one) => ({ ...one, contact: withoutMisses(one.contact) }));
-  return forgiven.length ? withDossiers(snapshot, forgiven) : snapshot;
+  return withDossiers(snapshot, forgiven);
 }
 
 export function createWatch(parts: Parts) {
@@ -103,9 +106,18 @@ export function createWatch(parts: Parts) {
     session?.abort();
     session = new AbortController();
     const { signal } = session;
+    const startedAt = clock.now();
+    const markSilent = () => {
+      if (!signal.aborted) noticeSleep();
+      if (signal.aborted) return;
+      void ledger.note((before) => withSilentOffline(before, startedAt, clock.now()));
+    };
     let cancelTick: () => void;
     const tick = () => {
       cancelTick = clock.after(POLL_INTERVAL_MS, tick);
+      if (dossiersOf(ledger.current()).some(({ contact }) => isOnLastPoll(contact))) {
+        clock.after(GRACE_MS, () => void poller.flush().then(markSilent));
+      }
       poller.countInterval();
       void attendedRound(signal);
     };

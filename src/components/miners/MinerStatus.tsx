@@ -38,12 +38,14 @@ function Cause({ miner, vitals: { locked, failure, details } }: { miner: Miner; 
       onPress: () => navigate('EditMiner', { minerId: miner.id }),
     };
     const needsLogin = failure.reason === 'login-needed' || failure.reason === 'login-refused';
+    const mayBeReflashed = failure.reason === 'not-a-miner';
+    const cause = minerFailureText(failure);
     return (
       <Banner
         tone="caution"
         title={t('detail.pollFailed')}
-        body={minerFailureText(failure)}
-        action={needsLogin ? enterLogin : undefined}
+        body={mayBeReflashed ? t('detail.maybeReflashed', { cause }) : cause}
+        action={needsLogin || mayBeReflashed ? enterLogin : undefined}
       />
     );
   }

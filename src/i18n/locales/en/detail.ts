@@ -18,6 +18,7 @@ export const detail = {
     'no-pool': 'The miner has no connection to a pool.',
     starting: 'The miner is starting.',
   },
+  maybeReflashed: '{{cause}} If you installed other firmware, enter its login.',
   blind: {
     title: 'A found block cannot be detected',
     body: 'This miner counts no blocks, and its best share cannot be compared with its coin’s difficulty. Check your pool for blocks.',

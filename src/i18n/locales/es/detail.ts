@@ -20,6 +20,7 @@ export const detail: Translation['detail'] = {
     'no-pool': 'El minero no tiene conexión con ningún pool.',
     starting: 'El minero se está iniciando.',
   },
+  maybeReflashed: '{{cause}} Si instalaste otro firmware, introduce sus credenciales.',
   blind: {
     title: 'No se puede detectar si encuentra un bloque',
     body: 'Este minero no cuenta bloques y su mejor share no se puede comparar con la dificultad de su moneda. Consulta los bloques en tu pool.',

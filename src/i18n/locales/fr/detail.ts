@@ -20,6 +20,7 @@ export const detail: Translation['detail'] = {
     'no-pool': 'Le mineur n’est connecté à aucun pool.',
     starting: 'Le mineur démarre.',
   },
+  maybeReflashed: '{{cause}} Si vous avez installé un autre firmware, saisissez ses identifiants.',
   blind: {
     title: 'Impossible de détecter un bloc trouvé',
     body: 'Ce mineur ne compte pas les blocs, et son meilleur share ne peut pas être comparé à la difficulté de sa crypto. Vérifiez les blocs sur votre pool.',

@@ -20,6 +20,7 @@ export const detail: Translation['detail'] = {
     'no-pool': 'O minerador não tem conexão com nenhuma pool.',
     starting: 'O minerador está iniciando.',
   },
+  maybeReflashed: '{{cause}} Se você instalou outro firmware, informe o login dele.',
   blind: {
     title: 'Não é possível detectar um bloco encontrado',
     body: 'Este minerador não conta blocos, e o melhor share dele não pode ser comparado com a dificuldade da moeda. Confira os blocos na sua pool.',
