@@ -3,6 +3,7 @@ import { emptyBaseline } from '@pitlamp/core/alerts/baseline';
 import { judgeReading, withAnnouncement } from '@pitlamp/core/alerts/judge';
 import type { AlertEvent } from '@pitlamp/core/alerts/model';
 import { DEFAULT_RULES } from '@pitlamp/core/alerts/rules';
+import type { PoolLine } from '@pitlamp/core/control/model';
 import { buildReport, reportSchema, type Report } from '@pitlamp/core/firmware/report';
 import type { OwnChange } from '@pitlamp/core/fleet/fleet';
 import type { Miner } from '@pitlamp/core/fleet/model';
@@ -61,6 +62,7 @@ export function judging(first: Figures, traits: Partial<Miner> = {}) {
       Array.from({ length: minutes * 6 }, (_, step) =>
         read(typeof changes === 'function' ? changes(step) : changes)
       ).flat(),
-    announce: (change: OwnChange) => (baseline = withAnnouncement(baseline, change, scene.now)),
+    announce: (change: OwnChange, pools?: PoolLine[]) =>
+      (baseline = withAnnouncement(baseline, change, scene.now, pools)),
   };
 }

@@ -23,6 +23,16 @@ export type IncidentType = z.infer<typeof incidentTypeSchema>;
 /** A change that the user is about to make, which must raise no alert. */
 export const ownChangeSchema = z.enum(['restart', 'settings', 'pools']);
 
+/** The list that an announced pool edit is meant to leave on the miner. */
+export const announcedPoolsSchema = z
+  .array(z.object({ url: z.string().max(1024), worker: z.string().max(1024) }))
+  .max(16);
+export type AnnouncedPools = z.infer<typeof announcedPoolsSchema>;
+
+/** Where a pool's work goes, and whom it pays. */
+const destinationSchema = z.object({ address: z.string(), payout: z.string() });
+export type Destination = z.infer<typeof destinationSchema>;
+
 export const baselineSchema = z.object({
   /** Random. It goes into the id of each event, wherever this baseline is copied to. */
   lineage: z.string(),
@@ -45,19 +55,18 @@ export const baselineSchema = z.object({
     flag: z.boolean(),
     sessionBest: shareSchema.nullable(),
     networkDifficulty: figure,
-    /** The last reading showed a block by its share, which the counter may yet catch up with. */
-    aheadOfCounter: z.boolean(),
+    /** The last reading showed a block by this sign alone, and the other may yet catch up. */
+    shownOnlyBy: z.enum(['share', 'counter']).nullable(),
   }),
   heat: z.object({ hotReadings: z.int(), coolReadings: z.int(), belowMs: z.number() }),
   /** For how long it has done no work; `null` while it works. */
   idleMs: figure,
   pools: z.object({
     serial: z.int(),
-    urls: z.array(z.string()),
-    payouts: z.array(z.string()),
+    current: z.array(destinationSchema),
     onFallback: z.boolean(),
-    /** The user's own edit has yet to show; on some firmware that takes a restart. */
-    awaitsEdit: z.boolean(),
+    /** The user's own edits that have yet to show, oldest first. That may take a restart. */
+    intended: z.array(z.array(destinationSchema)),
   }),
   incidents: z.record(incidentTypeSchema, incidentSchema),
   notifiedAt: z.partialRecord(alertTypeSchema, z.number()),
@@ -78,11 +87,11 @@ export const emptyBaseline = (lineage: string): Baseline => ({
     flag: false,
     sessionBest: null,
     networkDifficulty: null,
-    aheadOfCounter: false,
+    shownOnlyBy: null,
   },
   heat: { hotReadings: 0, coolReadings: 0, belowMs: 0 },
   idleMs: null,
-  pools: { serial: 0, urls: [], payouts: [], onFallback: false, awaitsEdit: false },
+  pools: { serial: 0, current: [], onFallback: false, intended: [] },
   incidents: { offline: NO_INCIDENT, 'over-temp': NO_INCIDENT, 'not-hashing': NO_INCIDENT },
   notifiedAt: {},
   announcedAt: {},

@@ -20,5 +20,5 @@ export function canDetectBlock(
   if (!reading || !details) return null;
   if (details.blockCount !== null) return true;
   const target = blockDifficulty(miner, details.networkDifficulty, difficulties);
-  return reading.sessionBestDiff !== null && target !== null;
+  return (reading.sessionBestDiff ?? reading.bestDiff) !== null && target !== null;
 }

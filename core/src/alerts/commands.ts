@@ -45,11 +45,11 @@ export function createAlertCommands({
       ),
 
     // A full disk must not stand in the way of a change to a miner, so this cannot fail on storage.
-    async announceChange(minerId, change) {
+    async announceChange(minerId, change, pools) {
       await ledger.note((before) => {
         const dossier = before.dossiers.get(minerId);
         if (!dossier) return before;
-        const baseline = withAnnouncement(dossier.baseline, change, clock.now());
+        const baseline = withAnnouncement(dossier.baseline, change, clock.now(), pools);
         const vitals =
           change === 'restart' ? { ...dossier.vitals, restarting: true } : dossier.vitals;
         return withDossiers(before, [{ ...dossier, baseline, vitals }]);

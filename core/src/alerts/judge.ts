@@ -1,11 +1,11 @@
 /** Judges a miner's reading, or its silence, against its baseline. Nothing here has an effect. */
 import type { Report } from '../firmware/report';
 import type { OwnChange } from '../fleet/fleet';
-import type { Baseline } from './baseline';
+import type { AnnouncedPools, Baseline } from './baseline';
 import { judgeBlock } from './judges/block';
 import { judgeHashing } from './judges/hashing';
 import { judgeHeat } from './judges/heat';
-import { judgePools } from './judges/pools';
+import { judgePools, withIntention } from './judges/pools';
 import { judgeRecord } from './judges/record';
 import { isExcused, observe, type Scene } from './observation';
 import { openVerdict, type Verdict } from './verdict';
@@ -42,14 +42,14 @@ export function judgeReading(before: Baseline, report: Report, scene: Scene): Ve
   );
 
   if (isFound) {
-    const key = [blocks.serial, blocks.sessionBest?.difficulty];
+    const key = [blocks.serial, difficulty ?? blocks.sessionBest?.difficulty];
     verdict.raise({ type: 'block-found', key, facts: difficulty ? { difficulty } : {} });
   }
   if (best.facts) {
     verdict.raise({ type: 'new-best-diff', key: best.facts.difficulty, facts: best.facts });
   }
   if (change) {
-    const key = [pools.serial, change, pools.urls, pools.payouts];
+    const key = [pools.serial, change, pools.current];
     verdict.raise({ type: 'pool-changed', key, facts: { poolChange: change } });
   }
   verdict.track('offline', 'good');
@@ -68,8 +68,13 @@ export function judgeSilence(before: Baseline, scene: Scene): Verdict {
 export const showsBlock = (before: Baseline, report: Report, scene: Scene) =>
   judgeBlock(before, observe(before, report, scene)).isFound;
 
-export const withAnnouncement = (baseline: Baseline, change: OwnChange, now: number): Baseline => ({
+export const withAnnouncement = (
+  baseline: Baseline,
+  change: OwnChange,
+  now: number,
+  pools?: AnnouncedPools
+): Baseline => ({
   ...baseline,
   announcedAt: { ...baseline.announcedAt, [change]: now },
-  pools: change === 'pools' ? { ...baseline.pools, awaitsEdit: true } : baseline.pools,
+  pools: pools ? withIntention(baseline.pools, pools) : baseline.pools,
 });

@@ -60,6 +60,17 @@ const isNamesake = (known: AlertEvent, theirs: AlertEvent, all: Map<string, Aler
       occurredAt < theirs.occurredAt
   );
 
+/** Of a backlog, given newest first: every block, and each miner's latest episode of other types. */
+function stillNews(backlog: AlertEvent[]) {
+  const told = new Set<string>();
+  return backlog.filter(({ ruleType, minerId, facts }) => {
+    const subject = `${ruleType} ${facts.poolChange} ${minerId}`;
+    if (told.has(subject)) return false;
+    if (facts.phase === 'began' && ruleType !== 'block-found') told.add(subject);
+    return true;
+  });
+}
+
 /** Adds a hub's events, given newest first, to the phone's own. */
 export function logAdopted(
   log: AlertLog,
@@ -84,7 +95,9 @@ export function logAdopted(
   }
   // One that is too old to be kept would be news again at every call.
   const kept = toLog(events, log.dueIds).events;
-  const due = kept.filter((event) => news.has(event.id) && shouldNotify(event)).reverse();
+  const due = stillNews(kept.filter(({ id }) => news.has(id)))
+    .filter(shouldNotify)
+    .reverse();
   return { events: kept, dueIds: [...log.dueIds, ...due.map(({ id }) => id)] };
 }
 

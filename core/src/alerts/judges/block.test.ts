@@ -57,6 +57,21 @@ describe('by the best share', () => {
     expect(miner.read({ sessionBestDiff: 2e6 })).toEqual([]);
   });
 
+  it('a new all-time best shows a block that a reboot wiped from counter and session', () => {
+    const miner = judging({ bestDiff: 1e10, sessionBestDiff: 1e9, blockCount: 0 });
+    expect(miner.readFor(30, { bestDiff: 2e14, sessionBestDiff: 1e6, uptimeS: 900 })).toEqual(
+      BLOCK
+    );
+    expect(miner.events[0].facts.difficulty).toBe(2e14);
+  });
+
+  it('a share that shows one reading after its counter is the same block', () => {
+    const miner = judging({ bestDiff: 1e10, sessionBestDiff: 1e9, blockCount: 0 });
+    miner.read(found(1));
+    miner.read({ bestDiff: 2e14, sessionBestDiff: 2e14 });
+    expect(miner.events.filter(({ ruleType }) => ruleType === 'block-found')).toHaveLength(1);
+  });
+
   it('a share from before the difficulty fell is no block', () => {
     const miner = judging({
       bestDiff: 1e13,

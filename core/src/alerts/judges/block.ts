@@ -1,7 +1,8 @@
-/** A block is a rise of the miner's counter, or a new session best that meets the difficulty. */
+/** A block is a rise of the miner's counter, or a new best share that meets the difficulty. */
 import type { Baseline, Share } from '../baseline';
 import { blockDifficulty } from '../blockDetection';
 import { beats, shareOf, type Observation } from '../observation';
+import { judgeRecord } from './record';
 
 type Blocks = Baseline['blocks'];
 
@@ -14,7 +15,7 @@ function countedBlocks(before: Blocks, share: Share | null, seen: Observation) {
   const { blockFound } = seen.measures;
   const counter = seen.details.blockCount;
   if (counter !== null && before.counter !== null && counter > before.counter) {
-    const caughtUp = before.aheadOfCounter && !seen.rebooted;
+    const caughtUp = before.shownOnlyBy === 'share' && !seen.rebooted;
     return counter - before.counter - Number(caughtUp);
   }
   if (!blockFound) return 0;
@@ -35,13 +36,24 @@ function meetsDifficulty(share: Share, before: Blocks, { miner, details, policy 
   return difficulty !== null && share.difficulty >= difficulty;
 }
 
-export function judgeBlock({ last, blocks: before }: Baseline, seen: Observation) {
+/** A reboot wipes the counter and the session's best, but may leave a block as the all-time best. */
+function newRecord(baseline: Baseline, seen: Observation) {
+  const { record, facts } = judgeRecord(baseline, seen);
+  // A miner that is starting may report 0, and then a best that is years old.
+  return facts?.previousDifficulty ? record : null;
+}
+
+export function judgeBlock(baseline: Baseline, seen: Observation) {
+  const { last, blocks: before } = baseline;
   const { measures, details, rebooted } = seen;
   const share = shareOf(measures.sessionBestDiff, details.sessionBestDiffRounding);
-  const newShare = last && share && isNewShare(share, before, rebooted) ? share : null;
+  const sessionShare = last && share && isNewShare(share, before, rebooted) ? share : null;
+  const newShare = newRecord(baseline, seen) ?? sessionShare;
   const byShare = newShare !== null && meetsDifficulty(newShare, before, seen);
   const counted = last ? countedBlocks(before, share, seen) : 0;
-  const found = Math.max(counted, Number(byShare));
+  const wasCounted = before.shownOnlyBy === 'counter' && !rebooted;
+  const found = Math.max(counted, Number(byShare && !wasCounted));
+  const onlySign = byShare ? 'share' : 'counter';
 
   const blocks: Blocks = {
     serial: before.serial + found,
@@ -49,7 +61,7 @@ export function judgeBlock({ last, blocks: before }: Baseline, seen: Observation
     flag: measures.blockFound,
     sessionBest: share ?? before.sessionBest,
     networkDifficulty: details.networkDifficulty,
-    aheadOfCounter: byShare && counted === 0,
+    shownOnlyBy: found && !(byShare && counted) ? onlySign : null,
   };
   return { blocks, isFound: found > 0, difficulty: byShare ? newShare.difficulty : undefined };
 }

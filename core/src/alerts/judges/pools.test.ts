@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { judging } from '../../../../test/support/judging';
+import { DAY_MS } from '../../time';
 
 /** Each pool as "host worker"; a star marks the one in use. */
 const pools = (...lines: string[]) => ({
@@ -32,12 +33,42 @@ it('says nothing of a new label, unread pools, a return to the first pool or an 
   expect(miner.events).toEqual([]);
 });
 
-it('excuses the user’s own edit, also when it shows hours later, and only that one', () => {
+it('excuses the user’s own edit, also when it shows days later, and only that one', () => {
   const miner = judging(USUAL);
-  miner.announce('pools');
-  miner.readFor(120);
+  miner.announce('pools', pools('three mine.a').pools);
+  miner.scene.now += 2 * DAY_MS;
+  miner.readFor(1);
   expect(miner.readFor(1, pools('*three mine.a'))).toEqual([]);
   expect(miner.read(pools('*three thief.a'))).toEqual(['payout']);
+});
+
+it.each([1, 120])('does not take another’s edit for the user’s, %i minutes on', (minutes) => {
+  const miner = judging(USUAL);
+  miner.announce('pools', pools('three mine.a').pools);
+  miner.readFor(minutes);
+  expect(miner.read(pools('*three thief.a'))).toEqual(['payout']);
+});
+
+it('excuses nothing by an edit that was refused, or one that a later edit replaced', () => {
+  const miner = judging(USUAL);
+  miner.announce('pools', pools('one wallet.a', 'three wallet.a').pools);
+  miner.readFor(10);
+  expect(miner.readFor(20, pools('*two wallet.a', 'one wallet.a'))).toEqual(['pool']);
+  for (const now of [pools('*four wallet.a'), pools('*five wallet.a')]) {
+    miner.announce('pools', now.pools);
+    expect(miner.readFor(20, now)).toEqual([]);
+  }
+  expect(miner.read(pools('*four wallet.a'))).toEqual(['pool']);
+});
+
+it('excuses a list that is half written, and an edit that shows after a later one was refused', () => {
+  const miner = judging(USUAL);
+  miner.announce('pools', pools('three mine.a').pools);
+  miner.read(pools('*one wallet.a', 'two wallet.a', 'three mine.a'));
+  miner.announce('pools', pools('four mine.a').pools);
+  miner.readFor(60);
+  miner.read(pools('*three mine.a'));
+  expect(miner.events).toEqual([]);
 });
 
 it('does not let another kind of change excuse a new payout address', () => {

@@ -1,53 +1,73 @@
 /** Tells when a miner fell back, or its pools or payout address were changed outside the app. */
 import { isOnFallback } from '../../fleet/health';
-import { DAY_MS } from '../../time';
-import type { Baseline } from '../baseline';
+import type { AnnouncedPools, Baseline, Destination } from '../baseline';
 import type { AlertFacts } from '../model';
 import { isExcused, isRecent, type Observation } from '../observation';
 
 type Pools = Baseline['pools'];
-type Listing = Pick<Pools, 'urls' | 'payouts'>;
 
-const listingOf = ({ details: { pools } }: Observation): Listing => ({
-  urls: pools.map(({ url }) => url.toLowerCase()),
-  // What follows the dot only labels the worker.
-  payouts: pools.map(({ worker }) => worker.replace(/\..*/, '')),
+/** An edit may wait for a restart while later ones are refused. */
+const INTENTIONS_KEPT = 5;
+
+const destinationsOf = (pools: AnnouncedPools) =>
+  pools.map(({ url, worker }): Destination => ({
+    // A miner may report another scheme than it was sent, and a report holds no login.
+    address: url.toLowerCase().replace(/^[^/]*\/\/(.*@)?/, ''),
+    // What follows the dot only labels the worker.
+    payout: worker.replace(/\..*/, ''),
+  }));
+
+export const withIntention = (pools: Pools, announced: AnnouncedPools): Pools => ({
+  ...pools,
+  intended: [...pools.intended, destinationsOf(announced)].slice(-INTENTIONS_KEPT),
 });
 
-function editOf(before: Listing, now: Listing, count?: number) {
-  const differs = (part: keyof Listing) =>
-    before[part].slice(0, count).join('\n') !== now[part].slice(0, count).join('\n');
-  const paysAnother = now.payouts.slice(0, count).some((one) => !before.payouts.includes(one));
-  if (paysAnother) return 'payout';
-  if (differs('urls')) return 'pool';
-  return differs('payouts') ? 'payout' : undefined;
+function editOf(before: Destination[], now: Destination[], count?: number) {
+  const column = (list: Destination[], part: keyof Destination) => list.map((one) => one[part]);
+  const differs = (part: keyof Destination) =>
+    column(before.slice(0, count), part).join('\n') !==
+    column(now.slice(0, count), part).join('\n');
+  const payouts = column(before, 'payout');
+  if (now.slice(0, count).some(({ payout }) => !payouts.includes(payout))) return 'payout';
+  if (differs('address')) return 'pool';
+  return differs('payout') ? 'payout' : undefined;
+}
+
+const isMixOf = (known: Destination[], list: Destination[]) =>
+  list.every((one) => known.some((other) => !editOf([other], [one])));
+
+/** If `list` is of the user's own making, their edits that have yet to show; otherwise `null`. */
+function stillIntended({ pools, announcedAt }: Baseline, list: Destination[], now: number) {
+  const { current, intended } = pools;
+  const place = intended.map((one) => editOf(one, list)).lastIndexOf(undefined);
+  if (place >= 0) return intended.slice(place + 1);
+  // Some firmware is written pool by pool, and a poll can fall between two steps.
+  const isHalfWritten =
+    isRecent(announcedAt.pools, now) && isMixOf([...current, ...intended.flat()], list);
+  return isHalfWritten ? intended : null;
 }
 
 export function judgePools(
   baseline: Baseline,
-  seen: Observation
+  { details, identity, now }: Observation
 ): { pools: Pools; change?: AlertFacts['poolChange'] } {
-  const { last, pools: before, announcedAt } = baseline;
-  const { details, identity, now } = seen;
+  const { last, pools: before } = baseline;
   if (!details.pools.length || details.idleCause === 'starting') return { pools: before };
 
-  const listing = listingOf(seen);
-  if (!last || !before.urls.length) {
-    return { pools: { ...before, ...listing, onFallback: isOnFallback(details.pools) } };
+  const current = destinationsOf(details.pools);
+  if (!last || !before.current.length) {
+    return { pools: { ...before, current, onFallback: isOnFallback(details.pools) } };
   }
 
   const isSettled = !isExcused(baseline, now) && details.pools.some(({ isActive }) => isActive);
   const onFallback = isSettled ? isOnFallback(details.pools) : before.onFallback;
   // An update can bring backup slots of its own, so only the first pool is compared across one.
-  const edit = editOf(
-    before,
-    listing,
-    identity.firmwareVersion === last.firmwareVersion ? undefined : 1
-  );
-  const outsideEdit = before.awaitsEdit || isRecent(announcedAt.pools, now) ? undefined : edit;
-  const change = outsideEdit ?? (onFallback && !before.onFallback ? 'fallback' : undefined);
+  const wasUpdated = identity.firmwareVersion !== last.firmwareVersion;
+  const edit = editOf(before.current, current, wasUpdated ? 1 : undefined);
+  const intended = edit ? stillIntended(baseline, current, now) : before.intended;
+  const fallback = onFallback && !before.onFallback ? 'fallback' : undefined;
+  const change = intended ? fallback : edit;
 
-  const awaitsEdit = before.awaitsEdit && !edit && now - (announcedAt.pools ?? 0) < DAY_MS;
   const serial = before.serial + (change ? 1 : 0);
-  return { pools: { ...listing, serial, onFallback, awaitsEdit }, change };
+  return { pools: { serial, current, onFallback, intended: intended ?? [] }, change };
 }
