@@ -4,20 +4,26 @@ import type { Address, Driver, Endpoint } from '../firmware/driver';
 import type { Identity } from '../firmware/report';
 import type { Miner } from './model';
 
-type Placed = Address & Pick<Identity, 'hardwareId'>;
-
 export const addressKey = ({ host, port }: Address) => `${host.toLowerCase()}:${port}`;
 
-export const findByHardware = <M extends Placed>(miners: readonly M[], id: string | null) =>
+export const findByHardware = (miners: readonly Miner[], id: string | null) =>
   id === null ? undefined : miners.find(({ hardwareId }) => hardwareId === id);
 
-/** By hardware id, else by address; but two different hardware ids are never one miner. */
-export function findSameMiner<M extends Placed>(miners: readonly M[], candidate: Placed) {
-  const address = addressKey(candidate);
-  return (
-    findByHardware(miners, candidate.hardwareId) ??
-    miners.find((one) => !(one.hardwareId && candidate.hardwareId) && addressKey(one) === address)
-  );
+const haveHardwareIds = (one: Miner, other: Miner) => !!one.hardwareId && !!other.hardwareId;
+
+const isCertainly = (one: Miner, other: Miner) =>
+  haveHardwareIds(one, other) ? one.hardwareId === other.hardwareId : one.id === other.id;
+
+/**
+ * Which of `ours` is this miner of another fleet. A missing miner can share its address with the
+ * one that was given it, so the address counts only where `theirs` has no better claim.
+ */
+export function findSameMiner(ours: readonly Miner[], miner: Miner, theirs: readonly Miner[]) {
+  const isLikely = (one: Miner) =>
+    !haveHardwareIds(one, miner) &&
+    addressKey(one) === addressKey(miner) &&
+    !theirs.some((other) => other.hardwareId !== miner.hardwareId && isCertainly(one, other));
+  return ours.find((one) => isCertainly(one, miner)) ?? ours.find(isLikely);
 }
 
 /** A miner that is stopped may name no model, and its driver then gives the firmware's name. */

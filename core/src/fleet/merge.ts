@@ -5,7 +5,6 @@ import type { AlertEvent, AlertRule } from '../alerts/model';
 import { DEFAULT_RULES, findRule, identifyRule, withRules } from '../alerts/rules';
 import { withoutMisses } from './contact';
 import { findSameMiner } from './identity';
-import type { Miner } from './model';
 import {
   minersOf,
   newDossier,
@@ -35,23 +34,6 @@ const withBetterRecord = (baseline: Baseline, other: Baseline | undefined): Base
     ? { ...baseline, record: other.record }
     : baseline;
 
-/**
- * Which of our miners `theirs` is. A missing miner can share its address with the one that was
- * given it, so no miner of ours is taken by address if the roster has it under another entry.
- */
-function counterpartOf(theirs: Miner, ours: Miner[], roster: Roster) {
-  const isCertainly = (one: Miner, other: Miner) =>
-    one.hardwareId && other.hardwareId ? one.hardwareId === other.hardwareId : one.id === other.id;
-  const certain = ours.find((one) => isCertainly(one, theirs));
-  if (certain) return certain;
-  const likely = findSameMiner(ours, theirs);
-  const isAnothers = (one: Miner) =>
-    roster.miners.some(
-      (other) => other.hardwareId !== theirs.hardwareId && isCertainly(one, other)
-    );
-  return likely && !isAnothers(likely) ? likely : undefined;
-}
-
 export function withRoster(
   before: Snapshot,
   roster: Roster,
@@ -63,7 +45,7 @@ export function withRoster(
 
   for (const theirs of roster.miners) {
     const baseline = roster.baselines[theirs.id];
-    let dossier = dossiers.get(counterpartOf(theirs, miners, roster)?.id ?? '');
+    let dossier = dossiers.get(findSameMiner(miners, theirs, roster.miners)?.id ?? '');
     if (!dossier && source === 'backup' && miners.length >= before.policy.maxMiners) {
       outcome.leftOut.push(theirs.id);
       continue;

@@ -20,8 +20,7 @@ export const detail: Translation['detail'] = {
     'no-pool': 'Der Miner hat keine Verbindung zu einem Pool.',
     starting: 'Der Miner startet.',
   },
-  maybeReflashed:
-    '{{cause}} Wenn du eine andere Firmware installiert hast, gib ihre Zugangsdaten ein.',
+  maybeReflashed: '{{cause}} Wenn du eine andere Firmware installiert hast, gib ihren Login ein.',
   blind: {
     title: 'Ein Blockfund lässt sich nicht erkennen',
     body: 'Dieser Miner zählt keine Blöcke, und sein bester Share lässt sich nicht mit der Difficulty seines Coins vergleichen. Sieh bei deinem Pool nach Blöcken.',
