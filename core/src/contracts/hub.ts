@@ -1,7 +1,7 @@
 /** The hub's routes. All but `openHubApi` need a paired phone's token. */
 import { z } from 'zod';
 
-import { ownChangeSchema } from '../alerts/baseline';
+import { announcedPoolsSchema, ownChangeSchema } from '../alerts/baseline';
 import { alertRuleSchema } from '../alerts/model';
 import { loginSchema } from '../firmware/driver';
 import { minerEditSchema, minerSchema, newMinerSchema } from '../fleet/model';
@@ -10,6 +10,7 @@ import { mergeOutcomeSchema, replicaSchema, rosterSchema } from '../fleet/transf
 import { historyQuerySchema, seriesSchema } from '../history/model';
 import type { Contract } from '../http/contract';
 import { CODE_DIGITS, isSafeForTokens } from '../hub/address';
+import { nameSchemaOf } from '../oneLine';
 
 /** Goes up with each change that an older app or hub could not follow. */
 export const HUB_PROTOCOL = 1;
@@ -20,7 +21,7 @@ const byId = z.object({ id: z.string() });
 
 const phoneSchema = z.object({
   id: z.string(),
-  name: z.string().trim().min(1).max(MAX_PHONE_NAME_LENGTH),
+  name: nameSchemaOf(MAX_PHONE_NAME_LENGTH),
   pairedAt: z.number(),
   lastSeenAt: z.number(),
 });
@@ -119,7 +120,7 @@ export const hubFleetApi = {
     path: '/miners/{id}/announcements',
     summary: 'Say that the phone is about to change a miner, so that this raises no alert.',
     params: byId,
-    body: z.object({ change: ownChangeSchema }),
+    body: z.object({ change: ownChangeSchema, pools: announcedPoolsSchema.optional() }),
     refusals: NOT_FOUND,
   },
   saveRule: {

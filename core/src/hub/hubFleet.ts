@@ -122,8 +122,8 @@ export function createHubFleet(link: HubLink, call: Caller, parts: HubFleetParts
       return asFleet(call(routes.removeRule, { params: { id } }));
     },
     dismissEvent: (id) => asFleet(call(routes.dismissEvent, { params: { id } })),
-    announceChange: (minerId, change) =>
-      asFleet(call(routes.announceChange, { params: miner(minerId), body: { change } })),
+    announceChange: (minerId, change, pools) =>
+      asFleet(call(routes.announceChange, { params: miner(minerId), body: { change, pools } })),
     readHistory: ({ minerId, ...query }) =>
       asFleet(
         call(routes.readHistory, {

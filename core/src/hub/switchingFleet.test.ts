@@ -64,11 +64,15 @@ describe('while the hub answers', () => {
 
   it("the phone's own restart and pool edit raise no alert", async () => {
     const { phone, shed, clock } = await startPairedHouse();
-    await phone.fleet.announceChange(shed.id, 'pools');
+    const pools = shed.machine.pools.with(0, {
+      ...shed.machine.pools[0],
+      url: 'stratum+tcp://other.pool.example:3333',
+    });
+    await phone.fleet.announceChange(shed.id, 'pools', pools);
     await phone.fleet.announceChange(shed.id, 'restart');
     expect(phone.state().vitals[shed.id].restarting).toBe(true);
 
-    shed.machine.pools[0].url = 'stratum+tcp://other.pool.example:3333';
+    shed.machine.pools = pools;
     shed.machine.rebootMs = MINUTE_MS;
     shed.machine.reboot();
     await clock.advance(3 * MINUTE_MS);

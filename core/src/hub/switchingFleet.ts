@@ -56,7 +56,7 @@ export function createSwitchingFleet({ engine, arbiter, pairedHub }: Parts): Swi
         ? engine.mergeRoster(roster, options)
         : edit((owner) => owner.mergeRoster(roster, options)),
     dismissEvent: (eventId) => tellBoth((side) => side.dismissEvent(eventId)),
-    announceChange: (minerId, change) => tellBoth((side) => side.announceChange(minerId, change)),
+    announceChange: (...change) => tellBoth((side) => side.announceChange(...change)),
     async readHistory(query) {
       const [own, hubs] = await Promise.all([
         engine.readHistory(query),

@@ -38,7 +38,7 @@ export function addFleetRoutes(paired: Routes<string>, { engine, policies, statu
   paired(routes.removeMiner, ({ params }) => orRefusal(engine.removeMiner(params.id)));
   paired(routes.reorderMiners, ({ body }) => orRefusal(engine.reorderMiners(body.minerIds)));
   paired(routes.announceChange, ({ params, body }) =>
-    orRefusal(engine.announceChange(params.id, body.change))
+    orRefusal(engine.announceChange(params.id, body.change, body.pools))
   );
   paired(routes.saveRule, ({ body }) => orRefusal(engine.saveRule(body)));
   paired(routes.removeRule, ({ params }) => orRefusal(engine.removeRule(params.id)));
