@@ -4,9 +4,7 @@ import { z } from 'zod';
 
 import { coinSettings } from './coins/settings';
 import { purchaseSettings } from './purchases/settings';
-
-const url = (protocol: RegExp, example: string) =>
-  z.url({ protocol, error: `must be a URL such as ${example}` });
+import { httpUrl } from './settingKinds';
 
 const settingsSchema = z.object({
   DATABASE_URL: z
@@ -15,27 +13,37 @@ const settingsSchema = z.object({
       /^postgres(ql)?:\/\//,
       'must be a URL such as postgres://user:password@localhost/pitlamp'
     ),
-  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com:465'),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    error: 'must be a URL such as smtps://user:password@mail.example.com:465',
+  }),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must be an address such as Pitlamp <alerts@example.com>'),
   SERVER_SECRET: z.string().min(32, 'must be at least 32 random characters'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port from 0 to 65535').int().min(0).max(65535).default(8787),
-  PUBLIC_URL: url(/^https?$/, 'https://api.example.com').optional(),
+  PUBLIC_URL: httpUrl.optional(),
   TRUSTED_PROXIES: z.coerce.number('must be a count of proxies').int().min(0).default(0),
   CONTACT_EMAIL: z.email('must be an e-mail address').optional(),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  PUSH_GATEWAY_URL: url(/^https?$/, 'http://gorush.internal:8088').optional(),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
+    .default('info'),
+  PUSH_GATEWAY_URL: httpUrl.optional(),
   ...purchaseSettings,
   ...coinSettings,
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-/** Settings that are of no use without another. */
+/** Settings that, once turned on, need another. */
 const NEEDS = {
   GOOGLE_PACKAGE_NAME: 'GOOGLE_SERVICE_ACCOUNT',
   GOOGLE_SERVICE_ACCOUNT: 'GOOGLE_PACKAGE_NAME',
   PUSH_GATEWAY_URL: 'APPLE_BUNDLE_ID',
+  // From inside, a dead proxy looks just like a home that has gone silent.
+  TRUSTED_PROXIES: 'PUBLIC_URL',
 } satisfies Partial<Record<keyof Settings, keyof Settings>>;
 
 /** Fails with a line for each wrong setting. No line repeats a value, which could be a secret. */
@@ -49,7 +57,8 @@ export function readSettings(environment: Record<string, string | undefined>) {
     return given[name] ? `${path.join('.')}: ${message}` : `${name} is missing`;
   });
   for (const [name, needed] of Object.entries(NEEDS)) {
-    if (given[name] && !given[needed]) problems.push(`${needed} is missing, and ${name} needs it`);
+    const isOn = given[name] && given[name] !== '0';
+    if (isOn && !given[needed]) problems.push(`${needed} is missing, and ${name} needs it`);
   }
   return data && problems.length === 0 ? ok(data) : fail(problems);
 }

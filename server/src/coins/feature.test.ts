@@ -6,6 +6,7 @@ import { createMarket } from '../../../dev/coins/market';
 import { startCoinSources } from '../../../dev/coins/sources';
 import { requestAt, startTestBackend } from '../../../test/support/backend';
 import { readSettings } from '../settings';
+import { readChain } from './node';
 
 const { market, environment, close } = await startCoinSources();
 const backend = await startTestBackend({ env: environment });
@@ -126,6 +127,14 @@ it('lists what it has of a coin, and nothing from a node of another coin', async
     { symbol: 'BTC', difficulty: 1e14, priceUsd: null, priceFetchedAt: null },
     { symbol: 'LTC', difficulty: null, blockReward: null, priceUsd: 85 },
   ]);
+});
+
+it.each(['BTC', 'BCH', 'XEC'])('takes no other node on its port for a %s node', async (symbol) => {
+  for (const other of ['BTC', 'BCH', 'XEC'].filter((one) => one !== symbol)) {
+    await expect(readChain(symbol, environment[`${other}_NODE_URL`])).rejects.toThrow(
+      `not a ${symbol} node`
+    );
+  }
 });
 
 it('names each wrong setting without repeating it', () => {

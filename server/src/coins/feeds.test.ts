@@ -44,6 +44,12 @@ it('keeps only the sound rates of real currencies', async () => {
   ]);
 });
 
+it('reads currency codes in either case', async () => {
+  const { url } = await serve({ eur: { usd: 1.25, gbp: 1 } });
+  const rates = await createFeedReader().rates({ url, pointer: '/eur', base: 'EUR' });
+  expect(rates).toContainEqual({ currency: 'GBP', perUsd: 0.8 });
+});
+
 it('asks a feed once for all of its figures, with its headers', async () => {
   const { url, requests } = await serve({ a: 1, b: 2 });
   const feeds = createFeedReader();

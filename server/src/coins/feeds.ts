@@ -2,8 +2,8 @@
 import jsonpointer from 'jsonpointer';
 import { z } from 'zod';
 
+import { callOut } from '../outbound';
 import type { Feed, FxFeed, PriceFeed } from './settings';
-import { askSource } from './source';
 
 /** Feeds list coins and tokens among their rates. */
 const CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
@@ -19,7 +19,7 @@ export function createFeedReader() {
 
   async function valueOf({ url, headers, pointer }: Feed): Promise<unknown> {
     const key = JSON.stringify([url, headers]);
-    const reply = replies.get(key) ?? askSource({ url, headers });
+    const reply = replies.get(key) ?? callOut({ url, headers });
     replies.set(key, reply);
     const value: unknown = jsonpointer.get(await reply, `/data${pointer}`);
     if (value === undefined) throw new Error(`The reply has nothing at ${pointer}.`);
@@ -32,7 +32,7 @@ export function createFeedReader() {
       return amountSchema.parse(feed.invert ? 1 / amount : amount);
     },
     async rates(feed: FxFeed) {
-      const listed = z.record(z.string(), z.unknown()).parse(await valueOf(feed));
+      const listed = z.record(z.string().toUpperCase(), z.unknown()).parse(await valueOf(feed));
       const perBase = { [feed.base]: 1, ...listed };
       const usdPerBase = amountSchema.parse(perBase.USD);
       const rates = Object.entries(perBase).flatMap(([currency, rate]) => {

@@ -2,10 +2,10 @@
 import { coinSymbolSchema, type CoinSymbol } from '@pitlamp/core/coins/model';
 import { z } from 'zod';
 
-const urlSchema = z.url({ protocol: /^https?$/, error: 'must be an http or https URL' });
+import { httpUrl, readBy } from '../settingKinds';
 
 const feedSchema = z.strictObject({
-  url: urlSchema,
+  url: httpUrl,
   pointer: z.string().regex(/^$|^\//, 'must be a JSON Pointer such as /data/amount'),
   headers: z.record(z.string(), z.string()).optional(),
 });
@@ -18,14 +18,10 @@ export type Feed = z.infer<typeof feedSchema>;
 export type PriceFeed = z.infer<typeof priceFeedSchema>;
 export type FxFeed = z.infer<typeof fxFeedSchema>;
 
-const jsonText = z.string().transform((text, context): unknown => {
-  try {
-    return JSON.parse(text);
-  } catch {
-    context.addIssue('must be JSON such as {"url": "https://…", "pointer": "/price"}');
-    return z.NEVER;
-  }
-});
+const jsonText = readBy<unknown>(
+  JSON.parse,
+  'must be JSON such as {"url": "https://…", "pointer": "/price"}'
+);
 
 const perCoin = <Suffix extends string, Schema extends z.ZodType>(suffix: Suffix, schema: Schema) =>
   Object.fromEntries(
@@ -33,7 +29,7 @@ const perCoin = <Suffix extends string, Schema extends z.ZodType>(suffix: Suffix
   ) as Record<`${CoinSymbol}_${Suffix}`, Schema>;
 
 export const coinSettings = {
-  ...perCoin('NODE_URL', urlSchema.optional()),
+  ...perCoin('NODE_URL', httpUrl.optional()),
   ...perCoin('PRICE_FEED', jsonText.pipe(priceFeedSchema).optional()),
   FX_FEED: jsonText.pipe(fxFeedSchema).optional(),
 };

@@ -2,9 +2,8 @@
 import { COINS, coinSymbolSchema, type CoinInfo, type FxRate } from '@pitlamp/core/coins/model';
 
 import type { Database } from '../database/database';
+import { isoTime } from '../isoTime';
 import type { CoinTables } from './tables';
-
-const iso = (at: number) => new Date(at).toISOString();
 
 export const saveChain = (db: Database, chain: CoinTables['coinChains']) =>
   db
@@ -45,13 +44,13 @@ export async function listCoins(db: Database): Promise<CoinInfo[]> {
       priceUsd: price?.priceUsd ?? null,
       difficulty: chain?.difficulty ?? null,
       blockReward: chain?.blockReward ?? null,
-      fetchedAt: iso(known.fetchedAt),
-      priceFetchedAt: price ? iso(price.fetchedAt) : null,
+      fetchedAt: isoTime(known.fetchedAt),
+      priceFetchedAt: isoTime(price?.fetchedAt ?? null),
     };
   });
 }
 
 export async function listRates(db: Database): Promise<FxRate[]> {
   const rates = await db.selectFrom('fxRates').selectAll().orderBy('currency').execute();
-  return rates.map((rate) => ({ ...rate, fetchedAt: iso(rate.fetchedAt) }));
+  return rates.map((rate) => ({ ...rate, fetchedAt: isoTime(rate.fetchedAt) }));
 }

@@ -35,9 +35,11 @@ export function createPool(connectionString: string, log: Logger) {
 }
 
 export async function openDatabase(pool: pg.Pool): Promise<Database> {
-  await pool.query('select 1').catch((cause: unknown) => {
-    throw new Error('DATABASE_URL: PostgreSQL refused the connection.', { cause });
-  });
+  try {
+    await pool.query('select 1');
+  } catch (cause) {
+    throw new Error('DATABASE_URL: no connection to PostgreSQL could be made.', { cause });
+  }
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],

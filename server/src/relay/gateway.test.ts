@@ -63,6 +63,24 @@ test('a passing failure keeps the token and is tried again', async () => {
   expect(await phone.pushes()).toHaveLength(1);
 });
 
+test('a login in the gateway’s address works, and stays out of the log', async ({
+  onTestFinished,
+}) => {
+  const PUSH_GATEWAY_URL = gateway.url.replace('//', '//ann:hunter2@');
+  const other = await startTestBackend({ env: { PUSH_GATEWAY_URL } });
+  onTestFinished(other.stop);
+  const away = await linkHome(other);
+  const { pushToken } = await away.addPhone();
+  gateway.condition = 'down';
+  await away.send(away.event('offline'));
+  await other.runJob('deliver-alerts');
+  gateway.condition = 'up';
+  await other.clock.advance(MINUTE_MS);
+  await other.runJob('deliver-alerts');
+  expect(gateway.pushes.at(-1).tokens).toEqual([pushToken]);
+  expect(other.logLines.join()).not.toContain('hunter2');
+});
+
 test('a phone hears of each event once, from the push or from itself', async () => {
   const phone = await home.addPhone();
   const [pushed, stuck, early] = ['offline', 'block-found', 'not-hashing'].map((type) =>

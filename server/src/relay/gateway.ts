@@ -5,6 +5,7 @@ import { SECOND_MS } from '@pitlamp/core/time';
 import { z } from 'zod';
 
 import type { Context } from '../context';
+import { callOut } from '../outbound';
 import type { QueuedMessage } from './tables';
 
 const TIMEOUT_MS = 5 * SECOND_MS;
@@ -43,17 +44,12 @@ function notificationOf({ settings }: Context, device: Device, message: QueuedMe
 
 /** `refused` is final for that token; `unavailable` is worth another try. */
 export async function push(context: Context, device: Device, message: QueuedMessage) {
-  const url = context.settings.PUSH_GATEWAY_URL;
-  if (!url) return fail('refused');
+  const baseURL = context.settings.PUSH_GATEWAY_URL;
+  if (!baseURL) return fail('refused');
   try {
-    const response = await fetch(`${url.replace(/\/$/, '')}/api/push`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ notifications: [notificationOf(context, device, message)] }),
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
-    if (!response.ok) throw new Error(`The gateway answered ${response.status}.`);
-    const { counts, logs } = replySchema.parse(await response.json());
+    const data = { notifications: [notificationOf(context, device, message)] };
+    const response = await callOut({ method: 'post', baseURL, url: '/api/push', data }, TIMEOUT_MS);
+    const { counts, logs } = replySchema.parse(response.data);
     const failure = logs?.find(({ type }) => type === 'failed-push');
     // The gateway counts nothing for a platform that it has no key for.
     if (counts === 0 || DEAD_TOKEN.test(failure?.error ?? '')) return fail('refused');

@@ -78,6 +78,13 @@ test('a backend that runs but cannot be reached at its public address alarms nob
   expect(await home.subjects()).toEqual([]);
 });
 
+test('while other homes get through, a public address that fails holds back no alarm', async () => {
+  const other = await linkHome(backend);
+  proxyStatus = 502;
+  await pass(5, other);
+  expect(await home.subjects()).toEqual(['Home unreachable']);
+});
+
 test('when every home goes quiet at once, only one that stays quiet is alarmed', async () => {
   const others = [await linkHome(backend), await linkHome(backend)];
   await pass(1, home, ...others);

@@ -1,7 +1,8 @@
 /** Silence is an alarm, but only for as long as the backend was there to listen. */
-import { MINUTE_MS, SECOND_MS } from '@pitlamp/core/time';
+import { MINUTE_MS } from '@pitlamp/core/time';
 
 import type { Context } from '../context';
+import { callOut } from '../outbound';
 import { hashToken } from '../secrets';
 import { noticeDraft } from './messages';
 import { enqueue, inTransaction } from './outbox';
@@ -14,12 +15,6 @@ const UNLIKELY_COINCIDENCE = 3;
 
 /** Whether a hub could get through, as far as can be told from inside. */
 async function isReachable({ db, clock, settings }: Context) {
-  if (settings.PUBLIC_URL) {
-    const request = { method: 'HEAD', signal: AbortSignal.timeout(10 * SECOND_MS) };
-    const url = `${settings.PUBLIC_URL.replace(/\/$/, '')}/health`;
-    const response = await fetch(url, request).catch(() => null);
-    if (!response?.ok) return false;
-  }
   const { watched, lastHeardAt } = await db
     .selectFrom('hubs')
     .select(({ fn }) => [
@@ -28,7 +23,13 @@ async function isReachable({ db, clock, settings }: Context) {
     ])
     .where('unreachable', '=', false)
     .executeTakeFirstOrThrow();
-  return watched < UNLIKELY_COINCIDENCE || clock.now() - lastHeardAt < BREAK_MS;
+  if (watched > 0 && clock.now() - lastHeardAt < BREAK_MS) return true;
+  if (watched >= UNLIKELY_COINCIDENCE) return false;
+  if (!settings.PUBLIC_URL) return true;
+  return callOut({ baseURL: settings.PUBLIC_URL, url: '/health' }).then(
+    () => true,
+    () => false
+  );
 }
 
 /** Notes this sweep, and returns for how long the backend has listened without a break. */
