@@ -3,10 +3,9 @@ import { undoOf, type LoggedChange } from '@pitlamp/core/control/changeLog';
 import type { Change } from '@pitlamp/core/control/control';
 import type { Miner } from '@pitlamp/core/fleet/model';
 import { ok } from '@pitlamp/core/result';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -75,12 +74,12 @@ function ChangeLog({ miner }: { miner: Miner }) {
       );
     }
     return (
-      <FlashList
+      <FlatList
+        tabIndex={0}
         data={entries}
         keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => <Entry entry={item} onUndo={setChange} />}
         ListHeaderComponent={<ReachNotice />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ padding: 16, paddingTop: 8 }}
       />
     );
