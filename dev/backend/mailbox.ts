@@ -16,9 +16,13 @@ interface ReceivedMail {
 }
 
 /** `stalling` reads a mail and never answers, as a server does that dies in the middle of one. */
-type Condition = 'up' | 'down' | 'refusing' | 'stalling';
+type Condition = 'up' | 'down' | 'refusing' | 'not-relaying' | 'stalling';
 
-const REFUSALS: Partial<Record<Condition, number>> = { down: 451, refusing: 550 };
+const REFUSALS: Partial<Record<Condition, { responseCode: number; message: string }>> = {
+  down: { responseCode: 451, message: '4.3.0 Try again later' },
+  refusing: { responseCode: 550, message: '5.1.1 No such mailbox' },
+  'not-relaying': { responseCode: 550, message: '5.7.1 Relaying denied' },
+};
 
 export async function startMailbox() {
   const mails: ReceivedMail[] = [];
@@ -30,8 +34,8 @@ export async function startMailbox() {
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo(_address, _session, answer) {
-      const responseCode = REFUSALS[state.condition];
-      answer(responseCode ? Object.assign(new Error(state.condition), { responseCode }) : null);
+      const refusal = REFUSALS[state.condition];
+      answer(refusal ? Object.assign(new Error(), refusal) : null);
     },
     onData(stream, { envelope }, answer) {
       simpleParser(stream).then(({ subject = '', text = '', messageId = '', headers }) => {

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request as httpRequest } from 'node:http';
 
 import { accountApi } from '@pitlamp/core/contracts/account';
 import { relayApi, remoteAlertsApi } from '@pitlamp/core/contracts/relay';
@@ -36,6 +38,23 @@ describe('settings', () => {
     expect(error.join()).not.toContain('hunter2');
   });
 
+  test.each([
+    [{ LOG_LEVEL: ' INFO', TRUSTED_PROXIES: '0' }, undefined],
+    [{ TRUSTED_PROXIES: '1' }, ['PUBLIC_URL is missing, and TRUSTED_PROXIES needs it']],
+    [{ GOOGLE_PLAY_URL: 'localhost:3' }, ['GOOGLE_PLAY_URL: must be an http or https URL']],
+    [{ SMTP_URL: 'smtp:mail.example.com' }, [expect.stringContaining('SMTP_URL: must be a URL')]],
+  ])('%j gives the problems %j', (change, problems) =>
+    expect(readSettings({ ...backend.environment, ...change }).error).toEqual(problems)
+  );
+
+  test('a login that the mail server refuses is named at the start', async () => {
+    const SMTP_URL = backend.mailbox.url.replace('//', '//ann:hunter2@');
+    const other = await startTestBackend({ env: { SMTP_URL } });
+    await other.stop();
+    expect(other.logLines.join()).toContain('SMTP_URL');
+    expect(other.logLines.join()).not.toContain('hunter2');
+  });
+
   test.each(['postgres:///pitlamp', 'postgresql://me@/pitlamp?host=/var/run/postgresql'])(
     'the database may be at %s',
     (DATABASE_URL) => expect(readSettings({ ...backend.environment, DATABASE_URL }).ok).toBe(true)
@@ -59,6 +78,7 @@ describe('the command', () => {
       'DATABASE_URL',
       `${backend.environment.DATABASE_URL}`.replace('pitlamp_test', 'pitlamp_absent'),
     ],
+    ['DATABASE_URL', 'postgres://ann:not#encoded@127.0.0.1/pitlamp'],
     ['PORT', new URL(backend.url).port],
   ])('names a %s that does not work', async (name, value) => {
     const server = spawnServer({ ...backend.environment, [name]: value });
@@ -97,6 +117,16 @@ describe('bad input', () => {
   ])('%s is refused with its cause', async (_, options, status, cause) => {
     const reply = await request('POST', '/auth/code', options);
     expect(reply).toMatchObject({ status, body: { message: expect.stringMatching(cause) } });
+  });
+
+  test('a body that breaks off is no fault of the server', async () => {
+    const headers = { 'content-type': 'application/json', expect: '100-continue' };
+    const upload = httpRequest(`${backend.url}/receipts`, { method: 'POST', headers });
+    await once(upload, 'continue');
+    upload.on('error', () => undefined).write('{"store":', () => upload.destroy());
+    await expect
+      .poll(() => backend.logLines.find((line) => line.includes('/receipts')), { timeout: 30_000 })
+      .toContain('"status":400');
   });
 
   test('no value in any field brings a 500', async () => {

@@ -24,7 +24,7 @@ interface Parts extends Partial<Pick<Context, 'clock' | 'log'>> {
 }
 
 async function serve(context: Context, verifiers: ReceiptVerifier[]) {
-  const { settings, db, pool, log } = context;
+  const { settings, db, pool, log, mailer } = context;
   const api = createBackendApi(context);
   const features = [accounts, purchases(verifiers), coins, relay, pages].map((feature) =>
     feature(api, context)
@@ -41,6 +41,7 @@ async function serve(context: Context, verifiers: ReceiptVerifier[]) {
     throw error;
   });
   log.info({ url: server.url }, 'listening');
+  const mailCheck = mailer.check();
 
   return {
     url: server.url,
@@ -53,7 +54,7 @@ async function serve(context: Context, verifiers: ReceiptVerifier[]) {
     },
     /** Takes no new work, and lets what has begun finish. */
     async stop() {
-      await server.close();
+      await Promise.all([server.close(), mailCheck]);
       await Promise.all([runner.stop(), ...features.map(async (feature) => feature.stop?.())]);
       await pool.end();
       log.info('stopped');

@@ -12,18 +12,22 @@ interface Mail {
   id?: string;
 }
 
+/** Only `no-mailbox` is final. `refused` lasts until someone acts, and `unavailable` may pass. */
+type MailFailure = 'no-mailbox' | 'refused' | 'unavailable';
+
 export interface Mailer {
-  /** `refused` is final for that recipient; `unavailable` is worth another try. */
-  send(mail: Mail): Promise<Result<void, 'refused' | 'unavailable'>>;
+  send(mail: Mail): Promise<Result<void, MailFailure>>;
+  /** Logs a mail server that cannot be used. It may only be down, so nothing stops for it. */
+  check(): Promise<void>;
 }
 
-/** All that is logged of a failure, since its message can quote the recipient. */
 const smtpErrorSchema = z
-  .object({ code: z.string(), command: z.string(), responseCode: z.number() })
+  .object({ code: z.string(), command: z.string(), responseCode: z.number(), response: z.string() })
   .partial()
   .catch({});
 
-const NO_SUCH_MAILBOX = [550, 551, 553];
+/** RFC 3463's codes for a bad recipient. A 550 alone can also mean "no relaying" or "over quota". */
+const NO_MAILBOX = /^5\d\d[ -]5\.(1\.(1|2|3|6|10)|2\.1)\b/;
 
 export function createMailer(url: string, from: string, log: Logger): Mailer {
   const transport = createTransport({
@@ -46,12 +50,17 @@ export function createMailer(url: string, from: string, log: Logger): Mailer {
         });
         return done;
       } catch (error) {
-        const failure = smtpErrorSchema.parse(error);
+        // The server's words can quote the recipient, so they stay out of the log.
+        const { response = '', ...failure } = smtpErrorSchema.parse(error);
         log.warn(failure, 'mail not sent');
-        const isFinal =
-          failure.command === 'RCPT TO' && NO_SUCH_MAILBOX.includes(failure.responseCode ?? 0);
-        return fail(isFinal ? 'refused' : 'unavailable');
+        if (failure.command === 'RCPT TO' && NO_MAILBOX.test(response)) return fail('no-mailbox');
+        return fail(response.startsWith('5') ? 'refused' : 'unavailable');
       }
+    },
+    async check() {
+      await transport.verify().catch((error: unknown) => {
+        log.error({ setting: 'SMTP_URL', reason: String(error) }, 'mail server cannot be used');
+      });
     },
   };
 }

@@ -7,8 +7,16 @@ import type { Contract } from '../http/contract';
 
 export const isoTimeSchema = z.iso.datetime({ offset: true });
 
+/** Wider than zod's own, which refuses `r&d@` and top-level domains in punycode. */
+const EMAIL = /^[\w'+&=#-]+(\.[\w'+&=#-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/;
+
 /** One spelling for each address, however it was typed. */
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .check(z.email({ pattern: EMAIL }));
 
 /** People paste codes with the spaces or dashes that a mail program adds. */
 export const signInCodeSchema = z
@@ -44,7 +52,7 @@ const entitlementReplySchema = entitlementSchema.extend({
 });
 export type EntitlementReply = z.infer<typeof entitlementReplySchema>;
 
-const RATE_LIMITED = { 429: '`rate-limited`: see the Retry-After header.' };
+export const RATE_LIMITED = { 429: '`rate-limited`: see the Retry-After header.' };
 
 export const accountApi = {
   requestCode: {
@@ -54,7 +62,7 @@ export const accountApi = {
     body: z.object({ email: emailSchema, language: z.enum(LANGUAGES).default('en') }),
     refusals: {
       422: '`mail-refused`: the mail server does not take this address.',
-      503: '`mail-unavailable`: the mail server did not answer.',
+      503: '`mail-unavailable`: the mail server took no mail.',
       ...RATE_LIMITED,
     },
   },

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { alertNoticeSchema, type AlertNotice } from '../alerts/model';
 import { LANGUAGES } from '../format';
 import type { Contract } from '../http/contract';
-import { isoTimeSchema, pairingRecordSchema, pairingSchema } from './account';
+import { isoTimeSchema, pairingRecordSchema, pairingSchema, RATE_LIMITED } from './account';
 
 export const MAX_EVENTS_PER_CALL = 50;
 
@@ -73,7 +73,7 @@ export const remoteAlertsApi = {
     summary: "Record the account's one hub and issue its credential, which ends any earlier one.",
     body: pairingSchema,
     reply: z.object({ credential: z.string() }),
-    refusals: PREMIUM_ONLY,
+    refusals: { ...PREMIUM_ONLY, ...RATE_LIMITED },
   },
   unpair: {
     method: 'delete',
@@ -98,13 +98,14 @@ export const remoteAlertsApi = {
     path: '/me/alerts/test',
     summary: 'Queue a test alert.',
     reply: z.object({ channels: z.array(channelSchema) }),
-    refusals: { ...PREMIUM_ONLY, 429: '`rate-limited`: see the Retry-After header.' },
+    refusals: { ...PREMIUM_ONLY, ...RATE_LIMITED },
   },
   registerDevice: {
     method: 'put',
     path: '/me/device',
     summary: "Keep this phone's push token for as long as its session lasts.",
     body: deviceSchema,
+    refusals: { 409: '`too-many-devices`: sign out on another phone first.' },
   },
   claimEvents: {
     method: 'post',
@@ -113,6 +114,7 @@ export const remoteAlertsApi = {
       'Ask before notifying. The answer names the events that were pushed to this phone; the others never will be.',
     body: z.object({ eventIds: z.array(eventIdSchema).min(1).max(MAX_EVENTS_PER_CALL) }),
     reply: z.object({ pushed: z.array(z.string()) }),
+    refusals: RATE_LIMITED,
   },
 } as const satisfies Record<string, Contract>;
 

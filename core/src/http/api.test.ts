@@ -62,3 +62,11 @@ test('a reply that breaks the contract is no success', async () => {
     expect((await call({ ...greet, reply }, request)).error.code).toBe('unexpected-reply');
   }
 });
+
+test('a 401 from anything but the API does not condemn the token', async ({ onTestFinished }) => {
+  const fetch = () => new Response('Log in to this proxy', { status: 401 });
+  const proxy = await listen(createAdaptorServer({ fetch }), '127.0.0.1', 0);
+  onTestFinished(proxy.close);
+  const callProxy = createCaller(axios.create({ baseURL: proxy.url, proxy: false }));
+  expect((await callProxy(greet, request)).error.code).toBe('unexpected-reply');
+});

@@ -29,6 +29,9 @@ export type Routes<Caller> = <C extends Contract>(
 type Env = { Variables: { caller: unknown } };
 type Validated = { out: Record<'param' | 'query' | 'json', object> };
 
+/** A phone would keep a reply on disk beside its token, and might reuse it. */
+const UNCACHED = { 'Cache-Control': 'no-store' };
+
 const json = (schema: z.ZodType) => ({ content: { 'application/json': { schema } } });
 
 function describe(contract: Contract): RouteConfig {
@@ -58,6 +61,22 @@ function badRequest({ issues }: z.ZodError, part: string) {
 export const bearerToken = (http: Context) =>
   /^Bearer +(\S+)$/i.exec(http.req.header('authorization') ?? '')?.[1];
 
+export function limitBody(maxBytes: number): MiddlewareHandler {
+  const limit = bodyLimit({
+    maxSize: maxBytes,
+    onError() {
+      throw new Refusal(413, 'too-large', `The body is over the limit of ${maxBytes} bytes.`);
+    },
+  });
+  // Hono has answered for a handler's errors by now, so any other came from reading the body.
+  return (http, next) =>
+    limit(http, next).catch((error: unknown) => {
+      throw error instanceof Refusal
+        ? error
+        : new Refusal(400, 'bad-request', 'The body broke off.');
+    });
+}
+
 export function createApi({ title, version, maxBodyBytes, onFault, onRefusal }: ApiOptions) {
   const app = new OpenAPIHono<Env>({
     defaultHook(result) {
@@ -79,13 +98,6 @@ export function createApi({ title, version, maxBodyBytes, onFault, onRefusal }: 
     return http.json({ code, message }, status, headers);
   });
 
-  const limitBody = bodyLimit({
-    maxSize: maxBodyBytes,
-    onError() {
-      throw new Refusal(413, 'too-large', `The body is over the limit of ${maxBodyBytes} bytes.`);
-    },
-  });
-
   /** `identify` runs first, so that a stranger's body is never read. */
   function routes<Caller>(
     identify: (http: Context) => Awaitable<Caller>,
@@ -98,19 +110,29 @@ export function createApi({ title, version, maxBodyBytes, onFault, onRefusal }: 
     return (contract, handler) => {
       // Hono is much quicker on a route with no middleware, which is one with nothing to validate.
       const hasInput = contract.params ?? contract.query ?? contract.body;
-      const middleware = [...(hasInput ? [guard] : []), ...(contract.body ? [limitBody] : [])];
+      const middleware = [
+        ...(hasInput ? [guard] : []),
+        ...(contract.body ? [limitBody(maxBodyBytes)] : []),
+      ];
       async function answer(http: Context<Env, string, Validated>) {
-        // The route was built from this contract, so its parts have the contract's types.
-        const reply: unknown = await handler({
+        const request = {
           params: http.req.valid('param'),
           query: http.req.valid('query'),
           body: http.req.valid('json'),
           caller: hasInput ? http.get('caller') : await identify(http),
           http,
-        } as never);
-        // A busy route may answer with a reply that it has serialised beforehand.
-        if (reply instanceof Response) return reply;
-        return contract.reply ? http.json(reply) : http.body(null, 204);
+        };
+        try {
+          // The route was built from this contract, so its parts have the contract's types.
+          const reply: unknown = await handler(request as never);
+          // A busy route may answer with a reply that it has serialised beforehand.
+          if (reply instanceof Response) return reply;
+          return contract.reply ? http.json(reply, 200, UNCACHED) : http.body(null, 204);
+        } catch (error) {
+          // A caller who was deleted in mid-request gets the 401 that their next one would.
+          if (!(error instanceof Refusal)) await identify(http);
+          throw error;
+        }
       }
       app.openapi({ ...describe(contract), security, middleware }, answer as never);
     };

@@ -5,7 +5,7 @@ import { fail, ok, type Result } from '../result';
 import { refusalSchema, type Contract, type Reply, type Sent } from './contract';
 
 export interface CallFailure {
-  /** `unreachable`, `unauthorized`, `unexpected-reply`, or the code of the server's refusal. */
+  /** `unreachable`, `unexpected-reply`, or the code of the server's refusal, as `unauthorized`. */
   code: string;
   message: string;
   /** `null` when nothing answered. */
@@ -29,11 +29,11 @@ interface AnyRequest extends CallOptions {
 }
 
 function read(contract: Contract, { status, data }: AxiosResponse<unknown>) {
-  if (status === 401) return fail({ code: 'unauthorized', message: 'Unknown token.', status });
   if (status === (contract.reply ? 200 : 204)) {
     const reply = contract.reply?.safeParse(data);
     if (!reply || reply.success) return ok(reply?.data);
   }
+  // Not the status alone: a 401 from a proxy or a hotel's portal says nothing about the token.
   const refusal = status >= 400 ? refusalSchema.safeParse(data).data : undefined;
   return fail({ code: 'unexpected-reply', message: `HTTP ${status}`, ...refusal, status });
 }

@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
+import { createAdaptorServer } from '@hono/node-server';
+import { listen } from '@pitlamp/core/http/listen';
 import { DAY_MS, MINUTE_MS } from '@pitlamp/core/time';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { requestAt, startTestBackend } from '../../../test/support/backend';
 
-const backend = await startTestBackend({ env: { TRUSTED_PROXIES: '1' } });
+const proxy = await listen(createAdaptorServer({ fetch: () => new Response() }), '127.0.0.1', 0);
+const backend = await startTestBackend({ env: { TRUSTED_PROXIES: '1', PUBLIC_URL: proxy.url } });
 const { request, mailbox, clock } = backend;
-afterAll(backend.stop);
+afterAll(() => backend.stop().then(proxy.close));
 
 let email;
 beforeEach(async () => {
@@ -69,6 +72,11 @@ test('an address is one account however it is typed', async () => {
   expect((await me(first.token)).body).toMatchObject({ email: 'ann@example.com', hub: null });
 });
 
+test.each(["o'brien+rigs@example.com", 'r&d@example.com', 'ann@xn--e1afmkfd.xn--p1ai'])(
+  '%s is mailed a code',
+  async (address) => expect((await askCode({ email: address })).status).toBe(204)
+);
+
 test('no answer tells whether an account exists', async () => {
   async function answers() {
     const asked = await askCode();
@@ -78,6 +86,11 @@ test('no answer tells whether an account exists', async () => {
   const asStranger = await answers();
   await backend.signIn(email);
   expect(await answers()).toEqual(asStranger);
+});
+
+test('no cache may keep what is said of an account', async () => {
+  const { headers } = await me((await backend.signIn()).token);
+  expect(headers.get('cache-control')).toBe('no-store');
 });
 
 test('neither the database nor the log holds a code or a token', async () => {
@@ -119,6 +132,8 @@ describe('limits', () => {
     const code = await newCode();
     mailbox.condition = 'down';
     for (let at = 0; at < 6; at += 1) expect((await askCode()).body.code).toBe('mail-unavailable');
+    mailbox.condition = 'not-relaying';
+    expect((await askCode()).body.code).toBe('mail-unavailable');
     mailbox.condition = 'refusing';
     expect((await askCode()).body.code).toBe('mail-refused');
     expect((await tryCode(code)).status).toBe(200);

@@ -33,7 +33,7 @@ export function createCodes(context: Context) {
     const text = [lead, code, note(LIFE_MINUTES)].join('\n\n');
     const sent = await mailer.send({ to: email, subject: title, text });
     if (sent.ok) return;
-    if (sent.error === 'refused') {
+    if (sent.error === 'no-mailbox') {
       throw new Refusal(422, 'mail-refused', 'The mail server does not take this address.');
     }
     // An outage of ours must not lock the user out for the hour after it.

@@ -1,8 +1,8 @@
 /** Deletes an account without the app, as Google Play requires: an address, then its mailed code. */
 import { emailSchema, signInCodeSchema } from '@pitlamp/core/contracts/account';
+import { limitBody } from '@pitlamp/core/http/api';
 import { Refusal } from '@pitlamp/core/http/refusal';
 import { Hono, type Context as Http } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { html } from 'hono/html';
 
 import { createCodes } from '../accounts/codes';
@@ -70,7 +70,7 @@ export function deletionPages(context: Context) {
 
   return new Hono()
     .get('/', (http) => http.html(addressStep('')))
-    .post('/', bodyLimit({ maxSize: MAX_FORM_BYTES }), async (http) => {
+    .post('/', limitBody(MAX_FORM_BYTES), async (http) => {
       const form = new URLSearchParams(await http.req.text());
       const [email, code] = [form.get('email') ?? '', form.get('code')];
       try {

@@ -8,8 +8,14 @@ import { push } from './gateway';
 import { mailText } from './messages';
 import type { QueuedMessage } from './tables';
 
-export type Outcome = 'finished' | 'retry' | 'mail-instead';
+export type Outcome = 'finished' | 'retry' | 'set-aside' | 'mail-instead';
 type Send = (context: Context, message: QueuedMessage) => Promise<Outcome>;
+
+const AFTER_MAIL_FAILURE = {
+  'no-mailbox': 'finished',
+  refused: 'set-aside',
+  unavailable: 'retry',
+} as const;
 
 const sendMail: Send = async (context, message) => {
   const { email, delivery } = await readAudience(context, message.accountId);
@@ -20,7 +26,7 @@ const sendMail: Send = async (context, message) => {
     subject: message.title,
     text,
   });
-  return sent.ok || sent.error === 'refused' ? 'finished' : 'retry';
+  return sent.ok ? 'finished' : AFTER_MAIL_FAILURE[sent.error];
 };
 
 const withoutPhone: Send = async (context, { accountId }) =>

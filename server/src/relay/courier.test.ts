@@ -99,6 +99,31 @@ describe('faults', () => {
     }
   );
 
+  test('a mail server that refuses to relay for an hour loses no block', async () => {
+    mailbox.condition = 'not-relaying';
+    await home.send(home.event('block-found'));
+    expect(await home.mails()).toEqual([]);
+    await clock.advance(HOUR_MS);
+    mailbox.condition = 'up';
+    expect(await home.subjects()).toEqual(['Shed found a block!']);
+  });
+
+  test('"back online" never overtakes an "offline" that waits for its retry', async () => {
+    mailbox.condition = 'down';
+    for (const phase of ['began', 'over']) await home.send(home.event('offline', { phase }));
+    await home.mails();
+    // As when the mail server comes back between the tries of the two.
+    await backend.db
+      .updateTable('outbox')
+      .set({ dueAt: clock.now() })
+      .where('title', '=', 'Shed is back online')
+      .execute();
+    mailbox.condition = 'up';
+    await home.mails();
+    await clock.advance(MINUTE_MS);
+    expect(await home.subjects()).toEqual(['Shed is offline', 'Shed is back online']);
+  });
+
   test('a backend that was down for an hour sends what it held as it starts', async () => {
     mailbox.condition = 'down';
     await home.send(home.event('block-found'));

@@ -1,14 +1,18 @@
 /** Empties the outbox. Each channel has its own lanes, so that one outage holds up no other. */
 import type { Channel } from '@pitlamp/core/contracts/relay';
-import { SECOND_MS } from '@pitlamp/core/time';
+import { MINUTE_MS, SECOND_MS } from '@pitlamp/core/time';
 
 import type { Context } from '../context';
 import { CHANNELS, type Outcome } from './channels';
 import { inTransaction } from './outbox';
 
 const LANES = 3;
-/** Short enough that the next turn of the minutely job finds the message due. */
-const RETRY_MS = 30 * SECOND_MS;
+const DELAY_MS = {
+  // Short enough that the next turn of the minutely job finds the message due.
+  retry: 30 * SECOND_MS,
+  // The fault may lie in this one message, so it does not keep its place in line.
+  'set-aside': 10 * MINUTE_MS,
+};
 
 /** Blocks go first; all else reaches each recipient in the order that it was queued. */
 const takeNext = ({ db, clock }: Context, channel: Channel) =>
@@ -24,7 +28,7 @@ const takeNext = ({ db, clock }: Context, channel: Channel) =>
         .whereRef('ahead.accountId', '=', 'outbox.accountId')
         .whereRef('ahead.sessionId', 'is not distinct from', 'outbox.sessionId')
         .whereRef('ahead.position', '<', 'outbox.position')
-        .where('ahead.dueAt', '<=', clock.now());
+        .where('ahead.dueAt', '<=', clock.now() + DELAY_MS.retry);
       return eb('isBlock', '=', true).or(eb.not(eb.exists(ahead)));
     })
     .orderBy('isBlock', 'desc')
@@ -37,9 +41,9 @@ const takeNext = ({ db, clock }: Context, channel: Channel) =>
 function settle({ db, clock }: Context, id: string, outcome: Outcome) {
   if (outcome === 'finished') return db.deleteFrom('outbox').where('id', '=', id).execute();
   const change =
-    outcome === 'retry'
-      ? { dueAt: clock.now() + RETRY_MS }
-      : ({ channel: 'email', sessionId: null } as const);
+    outcome === 'mail-instead'
+      ? ({ channel: 'email', sessionId: null } as const)
+      : { dueAt: clock.now() + DELAY_MS[outcome] };
   return db.updateTable('outbox').set(change).where('id', '=', id).execute();
 }
 

@@ -57,12 +57,13 @@ function inRounds<Event extends { minerId: string; ruleType: string }>(events: E
 export const takeEvents = (outer: Context, accountId: string, events: RelayedEvent[]) =>
   inTransaction(outer, async (context) => {
     const { db, clock } = context;
-    // Calls from one hub take turns, whichever copy of the backend they reach.
+    // Calls from one hub take turns, whichever copy of the backend they reach. Deleting the
+    // account locks this row first too, so the two cannot deadlock.
     await db
-      .selectFrom('hubs')
-      .select('hubId')
-      .where('accountId', '=', accountId)
-      .forUpdate()
+      .selectFrom('accounts')
+      .select('id')
+      .where('id', '=', accountId)
+      .forNoKeyUpdate()
       .execute();
     const left = await allowancesLeft(context, accountId);
     const groups = inRounds(await unseen(context, accountId, events)).flatMap(groupAlerts);

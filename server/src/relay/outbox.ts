@@ -22,7 +22,7 @@ export async function enqueue(context: Context, accountId: string, drafts: Draft
   const rows = drafts
     .map((draft) => ({ ...draft(delivery), accountId, queuedAt: now, dueAt: now }))
     .flatMap((message) => recipients.map((recipient) => ({ ...message, ...recipient })));
-  // What waits for a retry goes first, so that "back online" never overtakes "offline".
+  // What waits for a retry is ahead in line, so it must be tried now for these to go at once.
   const waiting = db
     .selectFrom('outbox')
     .select('id')

@@ -75,6 +75,20 @@ test.each([
   ]);
 });
 
+test('calls that cross the deletion of their account never get a 500', async () => {
+  for (let round = 0; round < 5; round += 1) {
+    const home = await linkHome(backend);
+    const replies = await Promise.all([
+      home.send(home.event('block-found')),
+      home.ask('POST', '/me/alerts/test'),
+      home.ask('DELETE', '/me'),
+      home.ask('GET', '/me'),
+      home.ask('POST', '/me/device/claims', { eventIds: ['a'] }),
+    ]);
+    for (const { status } of replies) expect(status).toBeLessThan(500);
+  }
+});
+
 test('without a gateway, alerts come by e-mail and the app is told so', async () => {
   const home = await linkHome(backend);
   await home.addPhone();
