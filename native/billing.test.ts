@@ -1,4 +1,5 @@
 import { PRODUCT_IDS } from '@pitlamp/core/entitlement';
+import { HOUR_MS } from '@pitlamp/core/time';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { billing } from './billing';
@@ -20,7 +21,12 @@ const { iap, updates, errors } = vi.hoisted(() => {
   return { iap, updates, errors };
 });
 vi.mock('expo-iap', () => iap);
-beforeEach(() => void vi.resetAllMocks());
+
+const passAnHour = () => vi.setSystemTime(Date.now() + HOUR_MS);
+beforeEach(() => {
+  vi.resetAllMocks();
+  passAnHour();
+});
 
 const emit = (listeners, news) => listeners.forEach((listener) => listener(news));
 const answerWith = (listeners, news) =>
@@ -87,6 +93,14 @@ describe('a purchase', () => {
     });
     expect(iap.finishTransaction).toHaveBeenCalledWith({ purchase, isConsumable: false });
     expect(updates.size + errors.size).toBe(0);
+  });
+
+  test('is not taken back by the next read while the list still lags', async () => {
+    answerWith(updates, bought('lifetime'));
+    await billing.purchase('lifetime');
+    expect((await billing.getEntitlement()).value.entitlement.tier).toBe('premium');
+    passAnHour();
+    expect((await billing.getEntitlement()).value.entitlement.tier).toBe('free');
   });
 
   test.each([

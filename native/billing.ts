@@ -1,6 +1,7 @@
 /** The App Store's and Google Play's own billing. */
 import { planIdSchema, planOf, PRODUCT_IDS, type PlanId } from '@pitlamp/core/entitlement';
 import { fail, ok } from '@pitlamp/core/result';
+import { MINUTE_MS } from '@pitlamp/core/time';
 import * as iap from 'expo-iap';
 
 import type { BillingFailure, BillingService, Plan } from '@/services/billing';
@@ -39,9 +40,13 @@ async function finish(purchase: iap.Purchase) {
   await iap.finishTransaction({ purchase, isConsumable: false }).catch(() => undefined);
 }
 
-async function readHoldings(justBought?: iap.Purchase) {
+/** The store's list can lag behind the purchase that it has just confirmed. */
+const LIST_LAG_MS = 10 * MINUTE_MS;
+let lastSale: { purchase: iap.Purchase; at: number } | null = null;
+
+async function readHoldings() {
   const purchases = await iap.getAvailablePurchases();
-  // The store's list can lag behind the purchase that it has just confirmed.
+  const justBought = lastSale && Date.now() - lastSale.at < LIST_LAG_MS ? lastSale.purchase : null;
   const isListed = purchases.some(({ productId }) => productId === justBought?.productId);
   const all = justBought && !isListed ? [justBought, ...purchases] : purchases;
   await Promise.all(all.map(finish));
@@ -113,7 +118,8 @@ async function buy(planId: PlanId) {
       iap.requestPurchase(order).catch(reject);
     });
     if (bought.purchaseState !== 'purchased') throw storeError(bought.purchaseState);
-    return await readHoldings(bought).catch(() => holdingsOf([bought], Date.now()));
+    lastSale = { purchase: bought, at: Date.now() };
+    return await readHoldings().catch(() => holdingsOf([bought], Date.now()));
   } catch (error) {
     if (codeOf(error) === 'already-owned') return await readHoldings();
     throw error;

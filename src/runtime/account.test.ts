@@ -91,6 +91,16 @@ test('a sign-out that the backend missed reaches it at the next start', async ()
   expect((await backend.request('GET', '/me', { token })).status).toBe(401);
 });
 
+test('a sign-out that the backend missed reaches it before the next user is in', async () => {
+  const { token } = await signIn();
+  await backend.halt();
+  await account.signOut();
+  await account.refresh();
+  await backend.resume();
+  await signIn();
+  expect((await backend.request('GET', '/me', { token })).status).toBe(401);
+});
+
 test('a second account on the phone gets the purchase only by a restore', async () => {
   await account.purchase('lifetime');
   await signIn();

@@ -66,6 +66,8 @@ export function createSession({ backendUrl, secureStorage: secrets }: Services) 
     async signIn(email: string, code: string) {
       const reply = await backend(accountApi.signIn, { body: { email, code } });
       if (!reply.ok) return reply;
+      // The last user's alerts must not reach this one.
+      await finishSignOut();
       try {
         await secrets.set(TOKEN_KEY, reply.value.token);
       } catch {

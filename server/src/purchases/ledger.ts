@@ -4,6 +4,19 @@ import { latest, type Purchase } from './purchase';
 
 export const identityOf = ({ store, environment, key }: Purchase) => ({ store, environment, key });
 
+/** Ends the purchase that this one replaces, and returns who owned it. */
+async function retireReplaced(db: Database, purchase: Purchase) {
+  const key = purchase.replacesKey;
+  if (!key) return null;
+  await voidPurchases(db, purchase.store, [key]);
+  const replaced = await db
+    .selectFrom('purchases')
+    .select('accountId')
+    .where((eb) => eb.and({ ...identityOf(purchase), key }))
+    .executeTakeFirst();
+  return replaced?.accountId ?? null;
+}
+
 export const createLedger = (db: Database) => ({
   /** Returns the id of the account that owns the purchase, if one does. */
   record: (purchase: Purchase) =>
@@ -18,13 +31,15 @@ export const createLedger = (db: Database) => ({
         )
         .returning(['term', 'renewal', 'accountId'])
         .executeTakeFirstOrThrow();
+      // A plan that is changed on a signed-out phone stays with its account.
+      const heir = await retireReplaced(tx, purchase);
+      const accountId = known.accountId ?? heir;
       await tx
         .updateTable('purchases')
-        .set({ ...latest(known, purchase), recheckAt: purchase.recheckAt ?? null })
+        .set({ ...latest(known, purchase), accountId, recheckAt: purchase.recheckAt ?? null })
         .where((eb) => eb.and(identity))
         .execute();
-      if (purchase.replacesKey) await voidPurchases(tx, purchase.store, [purchase.replacesKey]);
-      return known.accountId;
+      return accountId;
     }),
 
   /** False if `from` is no longer the owner. */

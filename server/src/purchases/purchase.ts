@@ -19,6 +19,8 @@ export interface Term {
 export interface Renewal {
   renews: boolean;
   graceEndsAt: number | null;
+  /** When the store was last asked and left open whether the plan has renewed. */
+  undecidedAt?: number;
   asOf: number;
 }
 
@@ -66,7 +68,11 @@ export function grantOf({ term, renewal }: Standing, now: number): Grant | null 
 
   const outlook = renewal && renewal.asOf >= term.startedAt ? renewal : null;
   const expiresAt = Math.max(term.expiresAt, outlook?.graceEndsAt ?? 0);
-  const mayHaveRenewed = term.asOf < expiresAt && outlook?.renews !== false;
-  const holdsUntil = mayHaveRenewed ? expiresAt + BENEFIT_OF_DOUBT_MS : expiresAt;
+  const undecidedAt = outlook?.undecidedAt ?? 0;
+  const isUndecided = term.asOf < expiresAt || term.asOf <= undecidedAt;
+  const holdsUntil =
+    isUndecided && outlook?.renews !== false
+      ? Math.max(expiresAt, undecidedAt) + BENEFIT_OF_DOUBT_MS
+      : expiresAt;
   return now < holdsUntil ? { plan: term.plan, expiresAt } : null;
 }

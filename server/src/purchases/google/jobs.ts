@@ -1,6 +1,7 @@
 /** Keeps Google Play's purchases up to date by asking. */
 import { PRODUCT_IDS } from '@pitlamp/core/entitlement';
-import { MINUTE_MS } from '@pitlamp/core/time';
+import { DAY_MS, MINUTE_MS } from '@pitlamp/core/time';
+import { sql } from 'kysely';
 
 import type { Context } from '../../context';
 import type { Job } from '../../jobs';
@@ -55,10 +56,21 @@ export function playJobs({ db, clock }: Context, play: PlayStore): Job[] {
     return verdict.ok || verdict.error !== 'unavailable';
   }
 
+  /** However long an outage lasts, it ends no plan. Noting that once a day is enough. */
+  const noteOutage = () =>
+    db
+      .updateTable('purchases')
+      .set({ renewal: sql`renewal || ${{ undecidedAt: clock.now() }}` })
+      .where('store', '=', store)
+      .where('recheckAt', '<=', clock.now() + RETRY_MS)
+      .where(sql`(renewal ->> 'undecidedAt')::bigint`, '<=', clock.now() - DAY_MS)
+      .execute();
+
   async function recheckDue() {
     let answered: boolean[];
     do answered = await Promise.all((await takeDue()).map(recheck));
     while (answered.includes(true));
+    if (answered.length > 0) await noteOutage();
   }
 
   async function readVoided() {

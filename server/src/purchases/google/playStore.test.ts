@@ -97,6 +97,29 @@ describe('a subscription', () => {
     }
   );
 
+  test('holds through an outage of any length, unless it was cancelled', async () => {
+    await show(sell(subscription('CANCELED', 3, 'yearly')).receipt);
+    await show(sell(subscription('ACTIVE', 2)).receipt);
+    play.outage = 403;
+    expect(await sourceAfter(40 * DAY_MS)).toBe('monthly');
+  });
+
+  test('holds at its date while Google is still charging for the renewal', async () => {
+    const { sold, receipt } = sell(subscription('ACTIVE', 30));
+    await show(receipt);
+    expect(await sourceAfter(30 * DAY_MS + HOUR_MS)).toBe('monthly');
+    sold.subscriptionState = 'SUBSCRIPTION_STATE_ON_HOLD';
+    expect(await sourceAfter(HOUR_MS)).toBe('none');
+  });
+
+  test('that is changed on a signed-out phone stays with its account', async () => {
+    const old = sell(subscription('ACTIVE', 30)).receipt;
+    await show(old);
+    const yearly = { ...subscription('ACTIVE', 365, 'yearly'), linkedPurchaseToken: old.token };
+    await backend.request('POST', '/receipts', { body: sell(yearly).receipt });
+    expect(await source()).toBe('yearly');
+  });
+
   test('ends when Google no longer knows it', async () => {
     const { receipt } = sell(subscription('ACTIVE', 30));
     await show(receipt);

@@ -35,7 +35,8 @@ function judge(token: string, found: PlayPurchase, asOf: number): Verdict {
     environment: found.isTest ? 'test' : 'production',
     key: token,
     term: { plan, startedAt: 0, expiresAt, withdrawn: found.state !== 'live', asOf },
-    renewal: { renews, graceEndsAt: null, asOf },
+    // A plan that is still live at its date is being charged for.
+    renewal: { renews, graceEndsAt: null, undecidedAt: asOf, asOf },
     replacesKey: found.replacesToken,
     recheckAt: recheckAt(found, asOf),
   });
