@@ -17,20 +17,22 @@ it.each(Object.keys(STAND_INS) as StandInName[])(
 
     for (let round = 0; round < 4; round += 1) await later();
     machine.reboot();
-    const { miners, vitals, events } = await later();
+    const { vitals, events } = await later();
     expect([vitals[id]!.status, events]).toEqual(['online', []]);
 
-    let isDetectable;
+    let detectableCount = 0;
     for (let block = 0; block < 2; block += 1) {
+      const seen = await later();
+      const { difficulties } = home.phone.policy;
+      if (canDetectBlock(seen.miners[0]!, seen.vitals[id]!, difficulties)) detectableCount += 1;
       machine.findBlock();
       await later();
-      const seen = (await later()).vitals[id]!;
-      isDetectable = canDetectBlock(miners[0]!, seen, home.phone.policy.difficulties);
+      await later();
       machine.reboot();
       await later();
     }
     const told = home.told().filter((line) => !line.startsWith('new-best-diff'));
-    expect(told).toEqual(Array(isDetectable ? 2 : 0).fill(`block-found began ${model}`));
+    expect(told).toEqual(Array(detectableCount).fill(`block-found began ${model}`));
   }
 );
 

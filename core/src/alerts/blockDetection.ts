@@ -20,5 +20,7 @@ export function canDetectBlock(
   if (!reading || !details) return null;
   if (details.blockCount !== null) return true;
   const target = blockDifficulty(miner, details.networkDifficulty, difficulties);
-  return (reading.sessionBestDiff ?? reading.bestDiff) !== null && target !== null;
+  if (target === null) return false;
+  // An all-time best alone shows every block only while it is below the difficulty.
+  return reading.sessionBestDiff !== null || (reading.bestDiff ?? Infinity) < target;
 }

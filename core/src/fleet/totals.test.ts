@@ -101,6 +101,7 @@ it.each<[Sketch, object, boolean]>([
   [{ sessionBestDiff: 1 }, { BTC: 1e14 }, true],
   [{ sessionBestDiff: 1 }, {}, false],
   [{ bestDiff: 1 }, { BTC: 1e14 }, true],
+  [{ bestDiff: 2e14 }, { BTC: 1e14 }, false],
   [{}, { BTC: 1e14 }, false],
   [{ sessionBestDiff: 1, networkDifficulty: 9, algorithm: 'scrypt' }, {}, false],
 ])('a block on %j with the difficulties %j can be detected: %s', (sketch, difficulties, can) => {
