@@ -37,22 +37,6 @@ async function unseen({ db }: Context, accountId: string, events: RelayedEvent[]
     .sort((a, b) => a.occurredAt - b.occurredAt);
 }
 
-/**
- * A backlog can hold "offline, back, offline" of one miner, which grouped whole would end on
- * "back". So it is cut wherever a miner's trouble comes up again.
- */
-function inRounds<Event extends { minerId: string; ruleType: string }>(events: Event[]) {
-  const rounds: Event[][] = [];
-  for (const event of events) {
-    const round = rounds.at(-1);
-    const isRepeat = ({ minerId, ruleType }: Event) =>
-      minerId === event.minerId && ruleType === event.ruleType;
-    if (round && !round.some(isRepeat)) round.push(event);
-    else rounds.push([event]);
-  }
-  return rounds;
-}
-
 /** Returns the ids of the events that were over a limit, which the hub keeps for later. */
 export const takeEvents = (outer: Context, accountId: string, events: RelayedEvent[]) =>
   inTransaction(outer, async (context) => {
@@ -66,7 +50,7 @@ export const takeEvents = (outer: Context, accountId: string, events: RelayedEve
       .forNoKeyUpdate()
       .execute();
     const left = await allowancesLeft(context, accountId);
-    const groups = inRounds(await unseen(context, accountId, events)).flatMap(groupAlerts);
+    const groups = groupAlerts(await unseen(context, accountId, events));
 
     const drafts = [];
     const deferred = [];

@@ -3,14 +3,12 @@ import type { Group } from '@pitlamp/core/alerts/grouping';
 import type { AlertNotice } from '@pitlamp/core/alerts/model';
 import { createAlertWording } from '@pitlamp/core/alerts/wording';
 import type { Delivery } from '@pitlamp/core/contracts/relay';
+import { oneLine } from '@pitlamp/core/oneLine';
 
 import { TEXTS } from '../i18n/texts';
 import type { Message } from './tables';
 
 export type Draft = (delivery: Delivery) => Message;
-
-/** A miner's name cannot start a line of its own, in a header or in a body. */
-const oneLine = (text: string) => text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ');
 
 export const alertDraft =
   (events: Group<AlertNotice>): Draft =>
