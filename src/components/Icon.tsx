@@ -1,11 +1,17 @@
 /** An Ionicon in a theme colour. It is decoration: its control carries the label. */
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { View } from 'react-native';
 
 import type { Tone } from '@/components/Text';
 import { usePalette } from '@/hooks/useTheme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+import glyphs from '../../assets/icons.json';
+import font from '../../assets/icons.ttf';
+
+const Ionicons = createIconSet(glyphs, 'icons', font);
+
+/** `npm run icons -- NAME` adds another. */
+export type IconName = keyof typeof glyphs;
 
 interface Props {
   name: IconName;

@@ -1,10 +1,10 @@
 /** Opens the runtime for the screens, and runs it whenever the app is in the foreground. */
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
+import { useLoaded } from '@/hooks/useLoaded';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { runtimeFor } from '@/runtime/runtime';
 import { DatabaseInUseError, type Services } from '@/services/services';
@@ -24,12 +24,7 @@ export function RuntimeProvider({ services, children }: PropsWithChildren<{ serv
     data: runtime,
     error,
     refetch,
-  } = useQuery({
-    queryKey: ['runtime'],
-    queryFn: () => runtimeFor(services),
-    staleTime: Infinity,
-    structuralSharing: false,
-  });
+  } = useLoaded('runtime', () => runtimeFor(services), { throwOnError: false });
   useEffect(() => (inForeground ? runtime?.start() : undefined), [runtime, inForeground]);
 
   if (runtime) return <RuntimeContext value={runtime}>{children}</RuntimeContext>;

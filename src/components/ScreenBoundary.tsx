@@ -1,5 +1,6 @@
-/** Keeps a screen's error, or its loading, from blanking the rest of the app. */
-import { Suspense, type PropsWithChildren } from 'react';
+/** Keeps a screen's error from blanking the rest of the app. */
+import { useQueryErrorResetBoundary } from '@tanstack/react-query';
+import type { PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +11,7 @@ export function ScreenBoundary({ tab, children }: PropsWithChildren<{ tab?: bool
   const { t } = useTranslation();
   return (
     <ErrorBoundary
+      onReset={useQueryErrorResetBoundary().reset}
       fallbackRender={({ resetErrorBoundary }) => (
         <Screen tab={tab} title={t('common.appName')}>
           <EmptyState
@@ -21,7 +23,7 @@ export function ScreenBoundary({ tab, children }: PropsWithChildren<{ tab?: bool
         </Screen>
       )}
     >
-      <Suspense>{children}</Suspense>
+      {children}
     </ErrorBoundary>
   );
 }

@@ -1,15 +1,14 @@
 /** A bottom sheet, and the one that asks before something is done. */
 import { useIsFocused } from '@react-navigation/native';
-import { lazy, Suspense, useEffect, type PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { useLoaded } from '@/hooks/useLoaded';
 
 // The gesture and animation libraries are large, and the first screen does not need them.
-const SheetFrame = lazy(async () => ({
-  default: (await import('@/components/SheetFrame')).SheetFrame,
-}));
+const loadFrame = () => import('@/components/SheetFrame');
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -19,11 +18,12 @@ interface SheetProps extends PropsWithChildren {
 
 /** A modal covers every screen, so a sheet closes when another screen opens over its own. */
 function OpenSheet({ onClose, ...props }: Omit<SheetProps, 'open'>) {
+  const Frame = useLoaded('sheet', loadFrame).data?.SheetFrame;
   const screenIsInFront = useIsFocused();
   useEffect(() => {
     if (!screenIsInFront) onClose();
   }, [screenIsInFront, onClose]);
-  return <Suspense>{screenIsInFront && <SheetFrame onClose={onClose} {...props} />}</Suspense>;
+  return screenIsInFront && Frame && <Frame onClose={onClose} {...props} />;
 }
 
 export const Sheet = ({ open, ...props }: SheetProps) => open && <OpenSheet {...props} />;

@@ -13,8 +13,9 @@ const WHILE_EMPTY_MS = 5 * SECOND_MS;
 
 export function useSeries(query: HistoryQuery, { everyMs = 10 * SECOND_MS, enabled = true } = {}) {
   const { fleet } = useRuntime();
+  const minerCount = useFleet(({ miners }) => miners.length);
   const { data, refetch } = useQuery({
-    queryKey: ['history', query],
+    queryKey: ['history', query, minerCount],
     queryFn: () => fleet.readHistory(query),
     enabled: useIsFocused() && enabled,
     refetchInterval: ({ state }) =>

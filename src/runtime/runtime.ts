@@ -31,8 +31,9 @@ async function loadStores() {
 
 async function createRuntime(services: Services) {
   const { clock, network, newId, transport, secureStorage: secrets } = services;
-  const [db] = await Promise.all([services.openSql().then(openDatabase), loadStores()]);
+  const opening = Promise.all([services.openSql().then(openDatabase), loadStores()]);
   const client = createMinerClient({ transport, clock, drivers: DRIVERS });
+  const [db] = await opening;
   const account = createAccount(services);
   const notifier = createNotifier(services);
   const engine = await createEngine({

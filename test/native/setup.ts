@@ -44,9 +44,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('react-native').FlatList,
-}));
 
 jest.requireActual('react-native').NativeModules.AndroidWidget = {
   getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1, width: 320, height: 160 }],

@@ -1,10 +1,9 @@
 /** Past events, newest first. Each opens its miner. */
 import type { AlertEvent } from '@pitlamp/core/alerts/model';
 import type { AlertText } from '@pitlamp/core/alerts/wording';
-import { FlashList } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { lookOf } from '@/components/alerts/look';
 import { Badge, HEALTH_COLORS } from '@/components/Badge';
@@ -63,11 +62,10 @@ interface Props extends PropsWithChildren {
 export function EventList({ events, empty, children }: Props) {
   const word = useAlertWording();
   return (
-    <FlashList
+    <FlatList
       data={events}
       keyExtractor={({ id }) => id}
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<View className="gap-5 px-4 pb-3 pt-4">{children}</View>}
       ListEmptyComponent={empty}
       renderItem={({ item }) => (

@@ -1,12 +1,11 @@
 /** The app's one chart. It fills the box that its class gives it. */
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import type { Plot } from '@/components/charts/plot';
+import { useLoaded } from '@/hooks/useLoaded';
 
-const ChartDrawing = lazy(async () => ({
-  default: (await import('@/components/charts/ChartDrawing')).ChartDrawing,
-}));
+const loadDrawing = () => import('@/components/charts/ChartDrawing');
 
 interface Props {
   /** The chart is redrawn whenever this is a new object. */
@@ -17,6 +16,7 @@ interface Props {
 }
 
 export function Chart({ plot, label, className }: Props) {
+  const Drawing = useLoaded('chart', loadDrawing).data?.ChartDrawing;
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
 
   function measure({ nativeEvent }: LayoutChangeEvent) {
@@ -27,9 +27,7 @@ export function Chart({ plot, label, className }: Props) {
 
   return (
     <View accessible role="img" aria-label={label} className={className} onLayout={measure}>
-      <View className="absolute">
-        <Suspense>{size && <ChartDrawing plot={plot} {...size} />}</Suspense>
-      </View>
+      <View className="absolute">{size && Drawing && <Drawing plot={plot} {...size} />}</View>
     </View>
   );
 }

@@ -1,10 +1,9 @@
 /** The totals and the miners, in one list that draws only what is on screen. */
 import { listMiners } from '@pitlamp/core/fleet/listing';
 import type { Miner } from '@pitlamp/core/fleet/model';
-import { FlashList } from '@shopify/flash-list';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, useWindowDimensions, View } from 'react-native';
+import { FlatList, RefreshControl, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { HashrateChart } from '@/components/charts/HashrateChart';
@@ -25,13 +24,8 @@ const MIN_CARD_WIDTH = 320;
 const MAX_COLUMNS = 3;
 /** Each item adds 6 more, which makes the gutter of 16 and the gap of 12. */
 const PADDING = { padding: 10, paddingTop: 0 };
-// A sorted list reorders itself at each poll, and the view must not follow a row that moves.
-const STAY_PUT = { disabled: true };
-
-const ITEMS = {
-  cards: ({ item }: { item: Miner }) => <MinerTile miner={item} />,
-  table: ({ item }: { item: Miner }) => <TableLine miner={item} />,
-};
+/** Every drawn row is redrawn at each poll, so only a screenful beyond each edge is kept ready. */
+const WINDOW = { initialNumToRender: 7, windowSize: 3 };
 
 const keyOf = ({ id }: Miner) => id;
 
@@ -65,20 +59,23 @@ export function FleetList() {
   const fitting = Math.floor(width / (MIN_CARD_WIDTH * fontScale));
   const columns = layout === 'cards' ? Math.min(MAX_COLUMNS, Math.max(1, fitting)) : 1;
 
+  const renderMiner = ({ item }: { item: Miner }) =>
+    layout === 'cards' ? <MinerTile miner={item} columns={columns} /> : <TableLine miner={item} />;
+
   function showAll() {
     setSearch('');
     usePreferences.setState({ minerFilter: 'all' });
   }
 
   return (
-    <FlashList
+    <FlatList
       key={`${layout} ${columns}`}
       data={miners}
       numColumns={columns}
-      renderItem={ITEMS[layout]}
+      renderItem={renderMiner}
       keyExtractor={keyOf}
       contentContainerStyle={PADDING}
-      maintainVisibleContentPosition={STAY_PUT}
+      {...WINDOW}
       keyboardShouldPersistTaps="handled"
       refreshControl={<RefreshControl {...pull} />}
       ListHeaderComponent={

@@ -27,11 +27,17 @@ function Silence({ vitals: { locked, lastSeenAt } }: { vitals: Vitals }) {
   );
 }
 
-export const MinerTile = memo(function MinerTile({ miner }: { miner: Miner }) {
+interface Props {
+  miner: Miner;
+  /** How many cards share a line. */
+  columns: number;
+}
+
+export const MinerTile = memo(function MinerTile({ miner, columns }: Props) {
   const { t } = useTranslation();
   const { vitals, health, best, ...figures } = useMinerFigures(miner);
   return (
-    <View className="grow p-1.5">
+    <View className="p-1.5" style={{ width: `${100 / columns}%` }}>
       <MinerLink
         miner={miner}
         className="grow gap-2 rounded-xl border border-rule bg-card px-4 py-3"

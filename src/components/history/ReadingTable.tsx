@@ -1,9 +1,8 @@
 /** The readings, newest first. It is the screen's one scroller, so the rest goes in its header. */
 import { FIGURES, seriesFormat } from '@pitlamp/core/history/seriesFormat';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
@@ -37,10 +36,9 @@ export function ReadingTable({ state, children }: PropsWithChildren<{ state: Ser
   );
 
   return (
-    <FlashList
+    <FlatList
       data={points}
       keyExtractor={({ at }) => `${query.range} ${at}`}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
           <View className="gap-3 p-4">{children}</View>
