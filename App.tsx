@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { RuntimeProvider } from '@/components/RuntimeProvider';
 import { ThemeProvider } from '@/components/Theme';
 import { Navigation } from '@/navigation/Navigation';
+import { runtimeFor } from '@/runtime/runtime';
 import type { Services } from '@/services/services';
 
 // Miners and the database answer without the internet, and a failure is shown, not retried.
@@ -17,6 +18,8 @@ export function createApp(services: Services) {
   const queries = new QueryClient({
     defaultOptions: { queries: LOCAL_FIRST, mutations: LOCAL_FIRST },
   });
+  // The database opens while the first screen is being drawn.
+  void runtimeFor(services);
 
   return function App() {
     return (

@@ -1,12 +1,18 @@
 /** Opens the runtime for the screens, and runs it whenever the app is in the foreground. */
-import { useEffect, useSyncExternalStore, type PropsWithChildren } from 'react';
+import {
+  useContext,
+  useEffect,
+  useSyncExternalStore,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { useLoaded } from '@/hooks/useLoaded';
 import { RuntimeContext } from '@/hooks/useRuntime';
-import { runtimeFor } from '@/runtime/runtime';
+import { loadStores, runtimeFor } from '@/runtime/runtime';
 import { DatabaseInUseError, type Services } from '@/services/services';
 
 function onAppStateChange(listener: () => void) {
@@ -20,6 +26,7 @@ const isInForeground = () => AppState.currentState !== 'background';
 export function RuntimeProvider({ services, children }: PropsWithChildren<{ services: Services }>) {
   const { t } = useTranslation();
   const inForeground = useSyncExternalStore(onAppStateChange, isInForeground);
+  const storesAreLoaded = useLoaded('stores', loadStores).isSuccess;
   const {
     data: runtime,
     error,
@@ -27,8 +34,8 @@ export function RuntimeProvider({ services, children }: PropsWithChildren<{ serv
   } = useLoaded('runtime', () => runtimeFor(services), { throwOnError: false });
   useEffect(() => (inForeground ? runtime?.start() : undefined), [runtime, inForeground]);
 
-  if (runtime) return <RuntimeContext value={runtime}>{children}</RuntimeContext>;
-  if (!error) return null;
+  if (!error)
+    return <RuntimeContext value={runtime ?? null}>{storesAreLoaded && children}</RuntimeContext>;
   if (error instanceof DatabaseInUseError) {
     return (
       <EmptyState
@@ -47,3 +54,10 @@ export function RuntimeProvider({ services, children }: PropsWithChildren<{ serv
     />
   );
 }
+
+/** Holds back what calls `useRuntime` until the runtime is open. */
+export const WhenRunning = ({
+  children,
+  meanwhile,
+}: PropsWithChildren<{ meanwhile?: ReactNode }>) =>
+  useContext(RuntimeContext) ? children : meanwhile;

@@ -5,9 +5,16 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { WhenRunning } from '@/components/RuntimeProvider';
 import { Screen } from '@/components/Screen';
 
-export function ScreenBoundary({ tab, children }: PropsWithChildren<{ tab?: boolean }>) {
+interface Props extends PropsWithChildren {
+  tab?: boolean;
+  /** The screen is drawn before the runtime is open, and holds back its own parts that need it. */
+  early?: boolean;
+}
+
+export function ScreenBoundary({ tab, early, children }: Props) {
   const { t } = useTranslation();
   return (
     <ErrorBoundary
@@ -23,7 +30,7 @@ export function ScreenBoundary({ tab, children }: PropsWithChildren<{ tab?: bool
         </Screen>
       )}
     >
-      {children}
+      {early ? children : <WhenRunning>{children}</WhenRunning>}
     </ErrorBoundary>
   );
 }

@@ -1,13 +1,7 @@
-/** Reads the fleet. Select the least that you need: a poll round changes only some of the state. */
-import type { FleetState } from '@pitlamp/core/fleet/model';
-import { useStore } from 'zustand';
+/** Reads the fleet, or one miner of it. */
+import { useFleet } from '@/store/fleet';
 
-import { useRuntime } from '@/hooks/useRuntime';
-
-export const useFleet = <T>(select: (state: FleetState) => T) => {
-  const { state } = useRuntime().fleet;
-  return useStore({ ...state, getInitialState: state.getState }, select);
-};
+export { useFleet };
 
 export const useMiner = (minerId: string) =>
   useFleet(({ miners }) => miners.find(({ id }) => id === minerId));

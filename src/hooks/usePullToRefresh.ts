@@ -9,8 +9,9 @@ export function usePullToRefresh(refresh?: () => Promise<unknown>) {
   return {
     refreshing,
     onRefresh() {
+      if (!refresh) return;
       setRefreshing(true);
-      void refresh?.().finally(() => setRefreshing(false));
+      void refresh().finally(() => setRefreshing(false));
     },
     tintColor: text,
     colors: [text],

@@ -4,11 +4,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 
+import { WhenRunning } from '@/components/RuntimeProvider';
 import { ScreenBoundary } from '@/components/ScreenBoundary';
 import { Toasts } from '@/components/Toasts';
 import { usePalette, useThemeName } from '@/hooks/useTheme';
 import { AlertLinks } from '@/navigation/AlertLinks';
-import { later, loadLaterScreens } from '@/navigation/later';
+import { later, PreloadScreens } from '@/navigation/later';
 import { LINKS, PUSHED_PATHS } from '@/navigation/links';
 import { Tabs } from '@/navigation/Tabs';
 import { usePreferences } from '@/store/preferences';
@@ -44,17 +45,20 @@ export function Navigation() {
       linking={LINKS}
       theme={{ ...DefaultTheme, dark, colors }}
       documentTitle={{ formatter: () => t('common.appName') }}
-      onReady={() => void loadLaterScreens()}
     >
       <Stack.Navigator
         initialRouteName={usePreferences.getState().onboarded ? 'Tabs' : 'Onboarding'}
         screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
-        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        {PUSHED_SCREENS}
+        <Stack.Group screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}>
+          {PUSHED_SCREENS}
+        </Stack.Group>
       </Stack.Navigator>
-      <AlertLinks />
+      <WhenRunning>
+        <AlertLinks />
+        <PreloadScreens />
+      </WhenRunning>
       <Toasts />
       <StatusBar style={dark ? 'light' : 'dark'} />
     </NavigationContainer>

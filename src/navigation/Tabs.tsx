@@ -17,7 +17,11 @@ export function Tabs() {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenBoundary tab>{children}</ScreenBoundary>}
+      screenLayout={({ route, children }) => (
+        <ScreenBoundary tab early={route.name === 'Dashboard'}>
+          {children}
+        </ScreenBoundary>
+      )}
     >
       <Tab.Screen name="Dashboard" component={DashboardScreen} />
       <Tab.Screen name="Odds" component={OddsScreen} />

@@ -11,23 +11,32 @@ import { createControls } from '@/runtime/control';
 import { createHubLink } from '@/runtime/hub';
 import { createNotifier } from '@/runtime/notifications';
 import { currentPolicy, followPolicy } from '@/runtime/policy';
+import { showFleet, showLastKnownFleet } from '@/runtime/shownFleet';
 import { createWidgetFeed } from '@/runtime/widget';
 import type { Services } from '@/services/services';
 import { useAccount } from '@/store/account';
 import { useCoins } from '@/store/coins';
+import { useLaunchView } from '@/store/fleet';
 import { useHub } from '@/store/hub';
 import { usePreferences } from '@/store/preferences';
 
-async function loadStores() {
-  const stores = [usePreferences, useAccount, useCoins, useHub];
+async function rehydrateStores() {
+  const stores = [usePreferences, useAccount, useCoins, useHub, useLaunchView];
   await Promise.all(stores.map(async ({ persist }) => persist.rehydrate()));
+  showLastKnownFleet();
   usePreferences.subscribe(({ language, temperatureUnit }, before) => {
     if (language === before.language && temperatureUnit === before.temperatureUnit) return;
     void applyLocale(language, temperatureUnit);
   });
   const { language, temperatureUnit } = usePreferences.getState();
   await applyLocale(language, temperatureUnit);
+  return true;
 }
+
+let storesLoaded: Promise<boolean> | undefined;
+
+/** Resolves once the saved stores and the language are in place, well before the runtime is. */
+export const loadStores = () => (storesLoaded ??= rehydrateStores());
 
 async function createRuntime(services: Services) {
   const { clock, network, newId, transport, secureStorage: secrets } = services;
@@ -49,6 +58,7 @@ async function createRuntime(services: Services) {
   followPolicy(engine.setPolicy);
   const hub = createHubLink({ services, engine, account });
   const { fleet } = hub;
+  showFleet(fleet, clock);
   const parts = {
     account,
     notifier,

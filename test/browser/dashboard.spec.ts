@@ -37,6 +37,13 @@ test('acceptance 5: a missing VR sensor reads "not reported"', async ({ page, ap
   await expect(figure(page, 'Hashrate')).toContainText('500 GH/s');
 });
 
+test('a fan that gives no percentage is shown by its speed', async ({ page, app }) => {
+  await app.addMiners('antminer-s19');
+  await rows(page).click();
+
+  await expect(figure(page, 'Fan')).toHaveText('Fan3,300 / 3,300 RPM');
+});
+
 test('away from home the last known values stay, also after a restart', async ({
   page,
   app,
@@ -139,4 +146,21 @@ test('the share card is a picture of the totals, without names or addresses', as
   await page.getByRole('button', { name: 'Share', exact: true }).click();
   const [png] = await (await (await download).createReadStream()).toArray();
   expect([png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([1080, 1080]);
+});
+
+test('the Dashboard opens on the last known values before the database does', async ({
+  page,
+  app,
+}) => {
+  const [desk] = await app.addMiners(DESK);
+  await expect(row(page, 'Desk')).toContainText('1.20 TH/s');
+
+  await page.context().route('**/*.wasm', () => undefined);
+  await page.reload({ waitUntil: 'commit' });
+
+  await expect(row(page, 'Desk')).toContainText('1.20 TH/s');
+  await expect(page.getByText('Last hour')).toBeHidden();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
+    desk.machine.pools[0].worker
+  );
 });

@@ -1,4 +1,5 @@
 /** Reads a snapshot from the database, and writes what differs between two of them. */
+import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { baselineSchema } from '../alerts/baseline';
@@ -53,20 +54,35 @@ export async function writeChanges(trx: Database, before: Snapshot, after: Snaps
   }
 }
 
+/** One statement for all tables, because the first screen waits for each trip to the database. */
+async function readTables(db: Database) {
+  const selects = TABLES.map(
+    ([table]) => sql`select ${table} as source, id, document from ${sql.table(table)}`
+  );
+  const { rows } = await sql<{
+    source: Table;
+    id: string;
+    document: string;
+  }>`${sql.join(selects, sql` union all `)}`.execute(db);
+  return <T>(table: Table, schema: z.ZodType<T>) =>
+    new Map(
+      rows
+        .filter(({ source }) => source === table)
+        .map(({ id, document }) => [id, schema.parse(JSON.parse(document))])
+    );
+}
+
 export async function readSnapshot(db: Database, policy: Policy): Promise<Snapshot> {
-  async function read<T>(table: Table, schema: z.ZodType<T>) {
-    const rows = await db.selectFrom(table).selectAll().execute();
-    return new Map(rows.map(({ id, document }) => [id, schema.parse(JSON.parse(document))]));
-  }
-  const miners = await read('miners', minerSchema);
+  const read = await readTables(db);
+  const miners = read('miners', minerSchema);
   // The next poll renews these, so one odd reply must never keep the app from starting.
-  const vitals = await read('vitals', vitalsSchema.catch(NO_VITALS));
-  const contacts = await read('contacts', contactSchema);
-  const baselines = await read('baselines', baselineSchema);
-  const home = await read('home', z.array(z.string()));
-  const rules = await read('alertRules', alertRuleSchema);
-  const events = await read('alertEvents', alertEventSchema);
-  const due = await read('dueAlerts', z.number());
+  const vitals = read('vitals', vitalsSchema.catch(NO_VITALS));
+  const contacts = read('contacts', contactSchema);
+  const baselines = read('baselines', baselineSchema);
+  const home = read('home', z.array(z.string()));
+  const rules = read('alertRules', alertRuleSchema);
+  const events = read('alertEvents', alertEventSchema);
+  const due = read('dueAlerts', z.number());
 
   const lineUp = [...miners.values()]
     .sort((a, b) => a.sortOrder - b.sortOrder)

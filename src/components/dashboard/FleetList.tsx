@@ -1,11 +1,12 @@
 /** The totals and the miners, in one list that draws only what is on screen. */
 import { listMiners } from '@pitlamp/core/fleet/listing';
 import type { Miner } from '@pitlamp/core/fleet/model';
-import { memo, useState } from 'react';
+import { memo, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { Card } from '@/components/Card';
 import { HashrateChart } from '@/components/charts/HashrateChart';
 import { ListTools } from '@/components/dashboard/ListTools';
 import { TableHead, TableLine } from '@/components/dashboard/MinerTable';
@@ -14,10 +15,11 @@ import { Notices } from '@/components/dashboard/Notices';
 import { TotalsCard } from '@/components/dashboard/TotalsCard';
 import { EmptyState } from '@/components/EmptyState';
 import { WatcherLine } from '@/components/hub/WatcherLine';
+import { WhenRunning } from '@/components/RuntimeProvider';
 import { Text } from '@/components/Text';
 import { useFleet } from '@/hooks/useFleet';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useRuntime } from '@/hooks/useRuntime';
+import { RuntimeContext } from '@/hooks/useRuntime';
 import { usePreferences } from '@/store/preferences';
 
 const MIN_CARD_WIDTH = 320;
@@ -32,14 +34,18 @@ const keyOf = ({ id }: Miner) => id;
 const Overview = memo(function Overview() {
   return (
     <>
-      <WatcherLine />
-      <Notices />
+      <WhenRunning>
+        <WatcherLine />
+        <Notices />
+      </WhenRunning>
       <View className="gap-3 md:flex-row">
         <View className="md:flex-1">
           <TotalsCard />
         </View>
         <View className="md:flex-1">
-          <HashrateChart />
+          <WhenRunning meanwhile={<Card className="h-[194px]" />}>
+            <HashrateChart />
+          </WhenRunning>
         </View>
       </View>
     </>
@@ -48,7 +54,7 @@ const Overview = memo(function Overview() {
 
 export function FleetList() {
   const { t } = useTranslation();
-  const pull = usePullToRefresh(useRuntime().fleet.refresh);
+  const pull = usePullToRefresh(useContext(RuntimeContext)?.fleet.refresh);
   const { layout, minerSort, minerFilter } = usePreferences();
   const [search, setSearch] = useState('');
   const total = useFleet((state) => state.miners.length);

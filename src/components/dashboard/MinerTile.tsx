@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { MinerLink, MinerName } from '@/components/dashboard/MinerLink';
 import { Icon } from '@/components/Icon';
 import { HealthBadges } from '@/components/miners/HealthBadges';
+import { WhenRunning } from '@/components/RuntimeProvider';
 import { Text } from '@/components/Text';
 import { useAge } from '@/hooks/useFormat';
 import { useMinerFigures } from '@/hooks/useMinerFigures';
@@ -51,7 +52,6 @@ export const MinerTile = memo(function MinerTile({ miner, columns }: Props) {
             {factLine(miner.model, miner.host)}
           </Text>
         </View>
-        <HealthBadges badges={health.badges} max={2} />
         {isOnline(vitals) ? (
           <View>
             <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -74,8 +74,11 @@ export const MinerTile = memo(function MinerTile({ miner, columns }: Props) {
             </Text>
           </View>
         ) : (
-          <Silence vitals={vitals} />
+          <WhenRunning>
+            <Silence vitals={vitals} />
+          </WhenRunning>
         )}
+        <HealthBadges badges={health.badges} max={2} />
       </MinerLink>
     </View>
   );

@@ -7,6 +7,7 @@ import { FleetList } from '@/components/dashboard/FleetList';
 import { FleetMenu } from '@/components/dashboard/FleetMenu';
 import { Notices } from '@/components/dashboard/Notices';
 import { EmptyState } from '@/components/EmptyState';
+import { WhenRunning } from '@/components/RuntimeProvider';
 import { Screen } from '@/components/Screen';
 import { useFleet } from '@/hooks/useFleet';
 
@@ -20,13 +21,15 @@ export function DashboardScreen() {
   if (isEmpty) {
     return (
       <Screen tab title={title}>
-        <Notices />
-        <EmptyState
-          icon="hardware-chip-outline"
-          title={t('dashboard.empty.title')}
-          body={t('dashboard.empty.body')}
-          action={add}
-        />
+        <WhenRunning>
+          <Notices />
+          <EmptyState
+            icon="hardware-chip-outline"
+            title={t('dashboard.empty.title')}
+            body={t('dashboard.empty.body')}
+            action={add}
+          />
+        </WhenRunning>
       </Screen>
     );
   }

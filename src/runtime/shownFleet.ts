@@ -1,0 +1,45 @@
+/** Feeds the screens' copy of the fleet, and keeps what the next launch opens on. */
+import type { Fleet } from '@pitlamp/core/fleet/fleet';
+import type { FleetState, Vitals } from '@pitlamp/core/fleet/model';
+import type { Clock } from '@pitlamp/core/ports/clock';
+import { MINUTE_MS } from '@pitlamp/core/time';
+import Constants from 'expo-constants';
+
+import { useFleet, useLaunchView } from '@/store/fleet';
+
+const RELEASE = Constants.expoConfig?.version;
+
+export function showLastKnownFleet() {
+  const { release, fleet } = useLaunchView.getState();
+  if (fleet && release === RELEASE) useFleet.setState(fleet);
+}
+
+/** Pools hold wallets, which have no place in a cache. */
+const withoutPools = ({ details, ...vitals }: Vitals) => ({
+  ...vitals,
+  details: details && { ...details, pools: [] },
+});
+
+function saveLaunchView({ miners, vitals, rules, away }: FleetState) {
+  const kept = Object.entries(vitals).map(([id, one]) => [id, withoutPools(one)] as const);
+  useLaunchView.setState({
+    release: RELEASE,
+    fleet: { miners, vitals: Object.fromEntries(kept), rules, away },
+  });
+}
+
+/** Figures change at every poll and can wait a minute. Who is there, and who is up, cannot. */
+const changesLineUp = (now: FleetState, before: FleetState) =>
+  now.miners !== before.miners ||
+  now.miners.some(({ id }) => now.vitals[id]?.status !== before.vitals[id]?.status);
+
+export function showFleet({ state }: Fleet, clock: Clock) {
+  let savedMs = -Infinity;
+  useFleet.setState(state.getState(), true);
+  state.subscribe((now, before) => {
+    useFleet.setState(now, true);
+    if (!changesLineUp(now, before) && clock.elapsedMs() - savedMs < MINUTE_MS) return;
+    savedMs = clock.elapsedMs();
+    saveLaunchView(now);
+  });
+}
