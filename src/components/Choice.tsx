@@ -58,7 +58,7 @@ function Radio<T extends Value>({ group, option, className, children }: RadioPro
 const PILLS = {
   segments: {
     group: 'flex-row flex-wrap rounded-lg border border-rule bg-card p-0.5',
-    pill: 'grow rounded-md px-2',
+    pill: 'grow rounded-md px-1.5',
     chosen: 'bg-selected',
     other: 'bg-card',
   },

@@ -3,7 +3,7 @@ import type { Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { useThemeName } from '@/hooks/useTheme';
+import { usePalette, useThemeName } from '@/hooks/useTheme';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -23,7 +23,8 @@ export function Input({ label, error, ...props }: Omit<FieldProps, 'hint' | 'uni
       autoCapitalize="none"
       autoCorrect={false}
       keyboardAppearance={useThemeName() === 'light' ? 'light' : 'dark'}
-      className={`min-h-11 min-w-0 flex-1 rounded-lg border bg-card px-3 py-2 text-[16px] text-text placeholder:text-muted ${error ? 'border-danger' : 'border-border'}`}
+      placeholderTextColor={usePalette().muted}
+      className={`min-h-11 min-w-0 flex-1 rounded-lg border bg-card px-3 py-2 text-[1rem] text-text ${error ? 'border-danger' : 'border-border'}`}
       {...props}
     />
   );

@@ -25,9 +25,18 @@ interface Props<Item> {
   nameOf: (item: Item, index: number) => string;
   renderItem: (item: Item, index: number) => ReactNode;
   onReorder: (items: Item[]) => unknown;
+  /** Stacks the two buttons, which leaves more width to items of several lines. */
+  tall?: boolean;
 }
 
-export function ReorderList<Item>({ items, keyOf, nameOf, renderItem, onReorder }: Props<Item>) {
+export function ReorderList<Item>({
+  items,
+  keyOf,
+  nameOf,
+  renderItem,
+  onReorder,
+  tall,
+}: Props<Item>) {
   const { t } = useTranslation();
 
   function move(item: Item, to: number) {
@@ -49,18 +58,20 @@ export function ReorderList<Item>({ items, keyOf, nameOf, renderItem, onReorder 
           </View>
         </Sortable.Handle>
         <View className="flex-1 py-2">{renderItem(item, index)}</View>
-        <IconButton
-          icon="chevron-up"
-          label={t('common.moveUp', { name })}
-          disabled={index === 0}
-          onPress={() => move(item, index - 1)}
-        />
-        <IconButton
-          icon="chevron-down"
-          label={t('common.moveDown', { name })}
-          disabled={index === items.length - 1}
-          onPress={() => move(item, index + 1)}
-        />
+        <View className={tall ? 'flex-col' : 'flex-row'}>
+          <IconButton
+            icon="chevron-up"
+            label={t('common.moveUp', { name })}
+            disabled={index === 0}
+            onPress={() => move(item, index - 1)}
+          />
+          <IconButton
+            icon="chevron-down"
+            label={t('common.moveDown', { name })}
+            disabled={index === items.length - 1}
+            onPress={() => move(item, index + 1)}
+          />
+        </View>
       </View>
     );
   }

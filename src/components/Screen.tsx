@@ -38,7 +38,7 @@ function Header({ title, subtitle, actions, tab, wide }: HeaderProps) {
             onPress={() => navigation.goBack()}
           />
         )}
-        <View className="flex-1">
+        <View className="flex-1 pr-2.5">
           <Text variant={tab ? 'title' : 'heading'} role="heading" numberOfLines={2}>
             {title}
           </Text>

@@ -59,5 +59,10 @@ export function Figure({
 }
 
 export function Tile(props: Props) {
-  return <Figure className="grow basis-2/5 rounded-lg bg-card p-3 sm:basis-1/4" {...props} />;
+  return (
+    <Figure
+      className="grow basis-2/5 rounded-lg border border-rule bg-card p-3 sm:basis-1/4"
+      {...props}
+    />
+  );
 }

@@ -18,7 +18,7 @@ function ToastCard({
   return (
     <View role="status" aria-live="polite" className="w-full max-w-md px-4">
       <Touchable
-        className="flex-row overflow-hidden rounded-lg border border-border bg-raised"
+        className="flex-row overflow-hidden rounded-lg border border-border bg-selected"
         onPress={onPress}
       >
         <View className={`w-1 ${edge}`} />

@@ -2,7 +2,7 @@
 
 const dark = {
   page: '#0a0a0a',
-  /** Sheets, toasts and tooltips. */
+  /** Sheets and tooltips. */
   raised: '#141414',
   /** Cards, tiles and inputs. */
   card: '#1c1c1c',

@@ -41,3 +41,20 @@ test('a refused login is put right by entering the new one', async ({ page, app 
   await expect(page.getByTestId('miner')).toBeVisible();
   await expect(page.getByTestId('miner')).not.toContainText('Login refused');
 });
+
+test('the login stays folded away until it is asked for, or may help', async ({ page, app }) => {
+  const [gamma] = await app.addMiners('bitaxe-gamma');
+  await page.getByTestId('miner').click();
+  await page.getByRole('button', { name: 'Edit miner' }).click();
+  await expect(field(page, 'Name')).toBeVisible();
+  await expect(page.getByLabel('Miner password')).toBeHidden();
+  await page.getByRole('button', { name: 'Miner login' }).click();
+  await expect(page.getByLabel('Miner password')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  gamma.machine.faults.reply = 'html';
+  await app.poll();
+  await expect(page.getByText('If you installed other firmware')).toBeVisible();
+  await page.getByRole('button', { name: 'Enter the login' }).click();
+  await expect(page.getByLabel('Miner password')).toBeVisible();
+});

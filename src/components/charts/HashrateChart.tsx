@@ -26,7 +26,7 @@ export const HashrateChart = memo(function HashrateChart({ minerId }: { minerId?
   const shown = isYoung ? hour : day;
 
   return (
-    <Card>
+    <Card className="grow">
       <Touchable
         className="-my-3 flex-row items-center gap-2"
         onPress={() => navigation.navigate('History', minerId ? { minerId } : undefined)}
@@ -39,7 +39,7 @@ export const HashrateChart = memo(function HashrateChart({ minerId }: { minerId?
         </View>
         <Icon name="chevron-forward" size={16} tone="muted" />
       </Touchable>
-      <SeriesChart fitted state={shown} className="h-32" />
+      <SeriesChart fitted state={shown} className="min-h-32 grow" />
     </Card>
   );
 });

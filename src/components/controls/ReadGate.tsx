@@ -11,6 +11,7 @@ import { LoginForm, wantsLogin } from '@/components/controls/LoginForm';
 import { EmptyState, LockedState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
 import type { MinerRead } from '@/hooks/useControl';
 import { useFleet } from '@/hooks/useFleet';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -101,7 +102,16 @@ export function ReadGate<View>({ title, miner, read, notice, content: Content }:
         />
       );
     }
-    if (!read.obstacle || read.isReading) return <Skeleton className="h-64" />;
+    if (!read.obstacle || read.isReading) {
+      return (
+        <>
+          <Text variant="caption" tone="muted">
+            {t('addMiner.manual.checking')}
+          </Text>
+          <Skeleton className="h-64" />
+        </>
+      );
+    }
     return <Obstructed miner={miner} obstacle={read.obstacle} reload={read.reload} />;
   }
 

@@ -51,7 +51,7 @@ export function SlideToConfirm({ onConfirm }: { onConfirm: () => unknown }) {
     <GestureHandlerRootView style={{ flexGrow: 0 }}>
       <View
         aria-hidden
-        className="mx-3 flex-row items-center rounded-full border border-danger/50 bg-card p-1"
+        className="mx-3 flex-row items-center rounded-full border border-border bg-card p-1"
         onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - THUMB_ROOM)}
       >
         <GestureDetector gesture={slide}>

@@ -5,7 +5,7 @@ import { goesByAlgorithm, METRICS } from '@pitlamp/core/history/sample';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/Card';
-import { Chips, Segmented } from '@/components/Choice';
+import { Segmented } from '@/components/Choice';
 import { RangePicker } from '@/components/history/RangePicker';
 import { PickerRow } from '@/components/PickerRow';
 import { useFleet } from '@/hooks/useFleet';
@@ -32,7 +32,7 @@ export function QueryControls({ query, algorithms, onChange }: Props) {
           onChange={(minerId) => onChange({ minerId })}
         />
       </RowGroup>
-      <Chips
+      <Segmented
         label={t('history.metric')}
         value={query.metric}
         options={METRICS.map((value) => ({ value, label: t(`history.shortMetrics.${value}`) }))}

@@ -29,6 +29,12 @@ export function PairingView() {
 
   return (
     <Screen title={t('hub.title')} footer={footer}>
+      <Card>
+        <Text variant="strong">{t('hub.pitch.title')}</Text>
+        <Text variant="caption" tone="muted">
+          {t('hub.pitch.body')}
+        </Text>
+      </Card>
       <Section title={t('hub.pairing.section')}>
         <Text variant="caption" tone="muted">
           {t('hub.pairing.howTo')}
@@ -63,12 +69,6 @@ export function PairingView() {
       <Text variant="caption" tone="muted">
         {t('hub.pairing.handOver')}
       </Text>
-      <Card>
-        <Text variant="strong">{t('hub.pitch.title')}</Text>
-        <Text variant="caption" tone="muted">
-          {t('hub.pitch.body')}
-        </Text>
-      </Card>
       <DiscardGuard when={isDirty} />
     </Screen>
   );

@@ -1,4 +1,5 @@
 /** The top of Miner Detail: how the miner is doing, and why if it is not well. */
+import type { MinerFailure } from '@pitlamp/core/firmware/failure';
 import type { Miner, Vitals } from '@pitlamp/core/fleet/model';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,13 @@ import { useAge } from '@/hooks/useFormat';
 import { useMinerHealth } from '@/hooks/useMinerHealth';
 import { useLimits } from '@/hooks/useTier';
 import { minerFailureText } from '@/i18n/failures';
+import { loginMayHelp } from '@/utils/loginMayHelp';
+
+const ADVICE: Partial<Record<MinerFailure['reason'], 'silent' | 'maybeReflashed'>> = {
+  timeout: 'silent',
+  unreachable: 'silent',
+  'not-a-miner': 'maybeReflashed',
+};
 
 function Cause({ miner, vitals: { locked, failure, details } }: { miner: Miner; vitals: Vitals }) {
   const { t } = useTranslation();
@@ -37,15 +45,14 @@ function Cause({ miner, vitals: { locked, failure, details } }: { miner: Miner; 
       label: t('detail.changeLogin'),
       onPress: () => navigate('EditMiner', { minerId: miner.id }),
     };
-    const needsLogin = failure.reason === 'login-needed' || failure.reason === 'login-refused';
-    const mayBeReflashed = failure.reason === 'not-a-miner';
+    const advice = ADVICE[failure.reason];
     const cause = minerFailureText(failure);
     return (
       <Banner
         tone="caution"
         title={t('detail.pollFailed')}
-        body={mayBeReflashed ? t('detail.maybeReflashed', { cause }) : cause}
-        action={needsLogin || mayBeReflashed ? enterLogin : undefined}
+        body={advice ? t(`detail.${advice}`, { cause }) : cause}
+        action={loginMayHelp(failure) ? enterLogin : undefined}
       />
     );
   }

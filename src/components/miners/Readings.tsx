@@ -76,7 +76,7 @@ export function Readings({ miner }: { miner: Miner }) {
           label={t('efficiency')}
           value={ifReported(efficiencyJth, (figure) => format.efficiency(figure, miner.algorithm))}
         />
-        <Tile label={t('fan')} value={fanPct} footnote={fanRpm} />
+        <Tile label={t('fan')} value={fanPct ?? fanRpm} footnote={fanPct && fanRpm} />
         <Tile
           label={t('bestDiff')}
           value={ifReported(reading?.bestDiff, format.difficulty)}

@@ -95,6 +95,7 @@ export function PoolListEditor({ list }: { list: PoolList }) {
     >
       {items.length ? (
         <ReorderList
+          tall
           items={items}
           keyOf={({ key }) => String(key)}
           nameOf={(_, index) => t('pools.name', { number: index + 1 })}

@@ -59,7 +59,9 @@ function BulkChange({ miners }: { miners: Miner[] }) {
   const isEditingPool = pools.openIndex !== null;
   const footer = !isEditingPool && (
     <Button
-      label={t('controls.bulk.review', { count: chosen.length })}
+      label={
+        chosen.length ? t('controls.bulk.review', { count: chosen.length }) : t('controls.review')
+      }
       disabled={away || !chosen.length || (kind === 'pools' && pools.obstacle !== null)}
       onPress={() => setOrder({ request: requests[kind], miners: chosen })}
     />

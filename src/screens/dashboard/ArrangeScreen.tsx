@@ -29,7 +29,7 @@ export function ArrangeScreen() {
   const renderMiner = (miner: Miner, index: number) => (
     <View className="flex-row items-center">
       <View className="flex-1">
-        <Text numberOfLines={1}>{miner.name}</Text>
+        <Text numberOfLines={2}>{miner.name}</Text>
         <Text variant="small" tone="muted" numberOfLines={1}>
           {factLine(index >= maxMiners && t('dashboard.badge.locked'), miner.model)}
         </Text>

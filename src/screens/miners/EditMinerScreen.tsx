@@ -6,18 +6,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Section } from '@/components/Card';
+import { RowGroup, Section } from '@/components/Card';
 import { Chips } from '@/components/Choice';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { FormField } from '@/components/FormField';
 import { MinerGate } from '@/components/MinerGate';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useEditMinerForm } from '@/hooks/useEditMinerForm';
 import type { ScreenProps } from '@/types/navigation';
 
 function MinerEditor({ miner }: { miner: Miner }) {
   const { t } = useTranslation();
-  const { control, submit, isSubmitting, isUnsaved, failure, hasLogin } = useEditMinerForm(miner);
+  const { control, submit, isSubmitting, isUnsaved, failure, hasLogin, showsLogin, showLogin } =
+    useEditMinerForm(miner);
   const { value: coin, onChange: setCoin } = useController({ control, name: 'coin' }).field;
   const field = { control, returnKeyType: 'done', onSubmitEditing: submit } as const;
   const coins = coinsFor(miner.algorithm).map((value) => ({ value, label: COINS[value].name }));
@@ -49,7 +51,17 @@ function MinerEditor({ miner }: { miner: Miner }) {
       <Section title={t('addMiner.edit.coin')} footnote={t('addMiner.edit.coinHint')}>
         <Chips label={t('addMiner.edit.coin')} options={coins} value={coin} onChange={setCoin} />
       </Section>
-      {hasLogin && (
+      {hasLogin && !showsLogin && (
+        <RowGroup>
+          <Row
+            icon="key-outline"
+            label={t('addMiner.edit.login')}
+            hint={t('addMiner.edit.loginNeed')}
+            onPress={showLogin}
+          />
+        </RowGroup>
+      )}
+      {showsLogin && (
         <Section title={t('addMiner.edit.login')} footnote={t('addMiner.edit.loginHint')}>
           <FormField {...field} name="user" label={t('controls.login.user')} />
           <FormField

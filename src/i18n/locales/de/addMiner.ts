@@ -58,6 +58,7 @@ export const addMiner: Translation['addMiner'] = {
     coin: 'Coin',
     coinHint: 'Sagt Pitlamp, was der Pool dieses Miners mint. Am Miner selbst ändert sich nichts.',
     login: 'Miner-Login',
+    loginNeed: 'Nur nötig, wenn dieser Miner danach fragt',
     loginHint: 'Lass die Felder unverändert, um den gespeicherten Login zu behalten.',
   },
   problem: {

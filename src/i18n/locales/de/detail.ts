@@ -20,6 +20,7 @@ export const detail: Translation['detail'] = {
     'no-pool': 'Der Miner hat keine Verbindung zu einem Pool.',
     starting: 'Der Miner startet.',
   },
+  silent: '{{cause}} Prüfe Stromversorgung und Netzwerk.',
   maybeReflashed: '{{cause}} Wenn du eine andere Firmware installiert hast, gib ihren Login ein.',
   blind: {
     title: 'Ein Blockfund lässt sich nicht erkennen',

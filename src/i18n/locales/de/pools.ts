@@ -5,7 +5,7 @@ export const pools: Translation['pools'] = {
   order: 'Nach Priorität',
   orderHint_one: 'Tippe zum Bearbeiten auf den Pool. Dieser Miner nutzt {{count}} Pool.',
   orderHint_other:
-    'Tippe zum Bearbeiten auf einen Pool. Möglich sind {{count}}, genutzt wird der erste, der antwortet.',
+    'Tippe zum Bearbeiten auf einen Pool. Dieser Miner speichert bis zu {{count}} und nutzt den ersten, der antwortet.',
   none: 'Noch keine Pools.',
   name: 'Pool {{number}}',
   inUse: 'Aktiv',

@@ -55,6 +55,7 @@ export const addMiner = {
     coin: 'Coin',
     coinHint: 'Tells Pitlamp what this miner’s pool mines. The miner itself is not changed.',
     login: 'Miner login',
+    loginNeed: 'Only needed if this miner asks for one',
     loginHint: 'Leave these as they are to keep the saved login.',
   },
   problem: {

@@ -18,6 +18,7 @@ export const detail = {
     'no-pool': 'The miner has no connection to a pool.',
     starting: 'The miner is starting.',
   },
+  silent: '{{cause}} Check its power and its network.',
   maybeReflashed: '{{cause}} If you installed other firmware, enter its login.',
   blind: {
     title: 'A found block cannot be detected',

@@ -3,7 +3,7 @@ export const pools = {
   order: 'In order of priority',
   orderHint_one: 'Tap the pool to edit it. This miner uses {{count}} pool.',
   orderHint_other:
-    'Tap a pool to edit it. There can be {{count}}, and the first that answers is used.',
+    'Tap a pool to edit it. This miner holds up to {{count}} and uses the first that answers.',
   none: 'No pools yet.',
   name: 'pool {{number}}',
   inUse: 'In use',

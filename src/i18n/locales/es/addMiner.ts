@@ -57,6 +57,7 @@ export const addMiner: Translation['addMiner'] = {
     coin: 'Moneda',
     coinHint: 'Indica a Pitlamp qué mina el pool de este minero. El minero no cambia.',
     login: 'Credenciales del minero',
+    loginNeed: 'Solo hacen falta si este minero las pide',
     loginHint: 'Déjalas como están para conservar las credenciales guardadas.',
   },
   problem: {

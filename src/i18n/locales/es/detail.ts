@@ -20,6 +20,7 @@ export const detail: Translation['detail'] = {
     'no-pool': 'El minero no tiene conexión con ningún pool.',
     starting: 'El minero se está iniciando.',
   },
+  silent: '{{cause}} Revisa su alimentación y su red.',
   maybeReflashed: '{{cause}} Si instalaste otro firmware, introduce sus credenciales.',
   blind: {
     title: 'No se puede detectar si encuentra un bloque',

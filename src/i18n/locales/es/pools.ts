@@ -5,7 +5,7 @@ export const pools: Translation['pools'] = {
   order: 'Por orden de prioridad',
   orderHint_one: 'Toca el pool para editarlo. Este minero usa {{count}} pool.',
   orderHint_other:
-    'Toca un pool para editarlo. Puede haber {{count}}, y se usa el primero que responde.',
+    'Toca un pool para editarlo. Este minero admite hasta {{count}} y usa el primero que responde.',
   none: 'Aún no hay pools.',
   name: 'el pool {{number}}',
   inUse: 'En uso',

@@ -57,6 +57,7 @@ export const addMiner: Translation['addMiner'] = {
     coin: 'Crypto',
     coinHint: 'Indique à Pitlamp ce que mine le pool de ce mineur. Le mineur n’est pas modifié.',
     login: 'Identifiants du mineur',
+    loginNeed: 'Utiles seulement si ce mineur les demande',
     loginHint: 'Ne changez rien pour garder les identifiants enregistrés.',
   },
   problem: {

@@ -20,6 +20,7 @@ export const detail: Translation['detail'] = {
     'no-pool': 'Le mineur n’est connecté à aucun pool.',
     starting: 'Le mineur démarre.',
   },
+  silent: '{{cause}} Vérifiez son alimentation et son réseau.',
   maybeReflashed: '{{cause}} Si vous avez installé un autre firmware, saisissez ses identifiants.',
   blind: {
     title: 'Impossible de détecter un bloc trouvé',

@@ -5,7 +5,7 @@ export const pools: Translation['pools'] = {
   order: 'Par ordre de priorité',
   orderHint_one: 'Touchez le pool pour le modifier. Ce mineur utilise {{count}} pool.',
   orderHint_other:
-    'Touchez un pool pour le modifier. Il peut y en avoir {{count}}, et le premier qui répond est utilisé.',
+    'Touchez un pool pour le modifier. Ce mineur en accepte jusqu’à {{count}} et utilise le premier qui répond.',
   none: 'Aucun pool pour l’instant.',
   name: 'le pool {{number}}',
   inUse: 'Actif',

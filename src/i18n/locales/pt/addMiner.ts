@@ -57,6 +57,7 @@ export const addMiner: Translation['addMiner'] = {
     coin: 'Moeda',
     coinHint: 'Diz ao Pitlamp o que a pool deste minerador minera. O minerador não é alterado.',
     login: 'Login do minerador',
+    loginNeed: 'Só é necessário se este minerador pedir',
     loginHint: 'Deixe como está para manter o login salvo.',
   },
   problem: {

@@ -20,6 +20,7 @@ export const detail: Translation['detail'] = {
     'no-pool': 'O minerador não tem conexão com nenhuma pool.',
     starting: 'O minerador está iniciando.',
   },
+  silent: '{{cause}} Verifique a energia e a rede dele.',
   maybeReflashed: '{{cause}} Se você instalou outro firmware, informe o login dele.',
   blind: {
     title: 'Não é possível detectar um bloco encontrado',

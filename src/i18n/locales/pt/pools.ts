@@ -5,7 +5,7 @@ export const pools: Translation['pools'] = {
   order: 'Por ordem de prioridade',
   orderHint_one: 'Toque na pool para editá-la. Este minerador usa {{count}} pool.',
   orderHint_other:
-    'Toque em uma pool para editá-la. Pode haver {{count}}, e vale a primeira que responder.',
+    'Toque em uma pool para editá-la. Este minerador aceita até {{count}} e usa a primeira que responder.',
   none: 'Nenhuma pool ainda.',
   name: 'a pool {{number}}',
   inUse: 'Em uso',
