@@ -41,7 +41,7 @@ export function Banner({ title, body, tone = 'muted', icon, action, onDismiss }:
         </Text>
         {!!body && <Text variant="caption">{body}</Text>}
         {action && (
-          <Touchable className="justify-center self-start" onPress={action.onPress}>
+          <Touchable className="justify-center self-start py-3" onPress={action.onPress}>
             <Text variant="caption" className="font-semibold underline">
               {action.label}
             </Text>

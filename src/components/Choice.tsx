@@ -64,7 +64,7 @@ const PILLS = {
   },
   chips: {
     group: 'flex-row flex-wrap gap-2',
-    pill: 'max-w-full rounded-lg border px-3',
+    pill: 'max-w-full rounded-lg border px-2',
     chosen: 'border-accent bg-selected',
     other: 'border-border bg-card',
   },

@@ -10,7 +10,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Modal, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Modal, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +20,7 @@ import { ThemeScope } from '@/components/Theme';
 import { useModalTurn } from '@/hooks/useModalTurn';
 
 const MOTION = { duration: 150 };
+const MAX_WIDTH = 576;
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ function Background({ style }: BottomSheetBackgroundProps) {
   return (
     <View
       style={style}
-      className="pointer-events-none rounded-t-2xl border-t border-border bg-raised"
+      className="pointer-events-none rounded-t-2xl border-t border-border bg-raised sm:border-x"
     />
   );
 }
@@ -60,6 +61,7 @@ interface Props extends PropsWithChildren {
 export function SheetFrame({ title, onClose, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const marginHorizontal = Math.max(0, useWindowDimensions().width - MAX_WIDTH) / 2;
   const hasTurn = useModalTurn();
   // The keyboard of the screen below would cover the sheet, or spring back up after it.
   useEffect(() => {
@@ -85,6 +87,7 @@ export function SheetFrame({ title, onClose, children }: Props) {
               accessible={false}
               accessibilityRole={null}
               accessibilityLabel={null}
+              containerStyle={{ marginHorizontal }}
               topInset={insets.top + 24}
               animationConfigs={MOTION}
               backdropComponent={Backdrop}
@@ -93,10 +96,7 @@ export function SheetFrame({ title, onClose, children }: Props) {
               onClose={onClose}
             >
               <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View
-                  className="w-full max-w-xl gap-3 self-center px-4"
-                  style={{ paddingBottom: insets.bottom + 16 }}
-                >
+                <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 16 }}>
                   <View className="-mr-2 flex-row items-center gap-2">
                     <Text variant="heading" role="heading" className="flex-1">
                       {title}

@@ -25,6 +25,7 @@ export const itemsOf = (drafts: PoolDraft[]) => drafts.map((draft, key) => ({ ke
 
 export function usePoolList(view: PoolsView) {
   const [edit, setEdit] = useState<Edit | null>(null);
+  const [isFormDirty, setFormDirty] = useState(false);
   const current = edit ?? { basis: view, items: itemsOf(draftsOf(view.pools)), openIndex: null };
   const drafts = current.items.map(({ draft }) => draft);
   const resolved = resolvePools(drafts, current.basis);
@@ -32,7 +33,9 @@ export function usePoolList(view: PoolsView) {
     ...current,
     drafts,
     isEdited: isEdited(drafts, current.basis),
+    hasTypedText: current.openIndex !== null && isFormDirty,
     obstacle: resolved.ok ? null : resolved.error,
+    setFormDirty,
     setItems: (items: PoolItem[]) => setEdit({ ...current, items, openIndex: null }),
     open: (openIndex: number | null) => setEdit({ ...current, openIndex }),
     reset: () => setEdit(null),

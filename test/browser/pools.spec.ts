@@ -20,6 +20,20 @@ test('acceptance 9: a pool URL without a port shows an inline error and cannot b
   await expect(button(page, 'Save')).toBeEnabled();
 });
 
+test('leaving an open pool asks only if something was typed', async ({ page, app }) => {
+  const [gamma] = await app.addMiners('bitaxe-gamma');
+  await app.open(`/miners/${gamma!.id}/pools`);
+  await button(page, /solo.pool.example.*In use/).click();
+
+  await page.getByLabel('Password').fill('secret');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await page.getByLabel('Password').clear();
+  await button(page, 'Back').click();
+
+  await expect(page.getByTestId('miner')).toBeVisible();
+});
+
 test('pools are reordered by dragging, and each keeps its password', async ({ page, app }) => {
   const [s19] = await app.addMiners('antminer-s19');
   const before = structuredClone(s19!.machine.pools);

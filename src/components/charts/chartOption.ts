@@ -74,7 +74,7 @@ export function chartOption({ runs, x, y, describe }: Plot, palette: Palette): C
   const labels = { color: palette.muted, fontSize: 10, hideOverlap: true };
   return {
     animation: false,
-    grid: { left: 0, right: 8, top: 8, bottom: 0 },
+    grid: { left: 0, right: 8, top: 8, bottom: 2 },
     xAxis: {
       type: x.type,
       min: x.from,

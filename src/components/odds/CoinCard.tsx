@@ -28,18 +28,18 @@ export function CoinCard({ coin }: { coin: CoinInfo }) {
         <Badge label={coin.symbol} />
         <Badge label={t(`dashboard.algorithm.${coin.algorithm}`)} />
       </View>
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row flex-wrap gap-x-5 gap-y-3">
         <Figure
           className="grow"
           label={t('coins.price')}
           value={coin.priceUsd ? money.fromUsd(coin.priceUsd) : NO_FIGURE}
         />
         <Figure
-          className="min-w-16"
+          className="min-w-14"
           label={t('coins.difficulty')}
           value={coin.difficulty ? format.difficulty(coin.difficulty) : NO_FIGURE}
         />
-        <Figure className="min-w-24" {...useBlockValue(coin)} />
+        <Figure className="min-w-20" {...useBlockValue(coin)} />
       </View>
       <Text variant="small" tone="muted">
         {age === priceAge

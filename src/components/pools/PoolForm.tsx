@@ -2,6 +2,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { originOf, type PoolDraft, type PoolsView } from '@pitlamp/core/control/poolDrafts';
 import { poolFormSchema } from '@pitlamp/core/control/poolRules';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,12 +15,21 @@ interface Props {
   draft: PoolDraft;
   view: PoolsView;
   needsPassword: boolean;
+  onDirtyChange: (isDirty: boolean) => void;
   onSave: (draft: PoolDraft) => void;
   onRemove?: () => void;
   onCancel: () => void;
 }
 
-export function PoolForm({ draft, view, needsPassword, onSave, onRemove, onCancel }: Props) {
+export function PoolForm({
+  draft,
+  view,
+  needsPassword,
+  onDirtyChange,
+  onSave,
+  onRemove,
+  onCancel,
+}: Props) {
   const { t } = useTranslation();
   const schema = poolFormSchema(
     { rules: view.rules, origin: originOf(draft, view), needsPassword },
@@ -30,6 +40,8 @@ export function PoolForm({ draft, view, needsPassword, onSave, onRemove, onCance
     defaultValues: { url: draft.url, worker: draft.worker, password: draft.password ?? '' },
     mode: 'all',
   });
+  const { isDirty, isValid } = formState;
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
   const hasOwnPassword = draft.fromSlot !== null || draft.password === null;
   const save = handleSubmit(({ password, ...fields }) =>
     onSave({
@@ -70,12 +82,7 @@ export function PoolForm({ draft, view, needsPassword, onSave, onRemove, onCance
           className="flex-1"
           onPress={onCancel}
         />
-        <Button
-          label={t('common.save')}
-          className="flex-1"
-          disabled={!formState.isValid}
-          onPress={save}
-        />
+        <Button label={t('common.save')} className="flex-1" disabled={!isValid} onPress={save} />
       </View>
       {onRemove && (
         <Button

@@ -43,6 +43,7 @@ function OpenPool({ list, index }: { list: PoolList; index: number }) {
         draft={item.draft}
         view={basis}
         needsPassword={lacksPassword(item.draft, index, basis)}
+        onDirtyChange={list.setFormDirty}
         onSave={(draft) => replaceWith({ ...item, draft })}
         onRemove={canRemove ? () => replaceWith() : undefined}
         onCancel={() => list.open(null)}

@@ -82,7 +82,7 @@ function BulkChange({ miners }: { miners: Miner[] }) {
       </Section>
       {kind === 'pools' && <PoolListEditor list={pools} />}
       <MinerPicker miners={able} chosenIds={chosenIds} onChange={setChosenIds} />
-      <DiscardGuard when={pools.isEdited || isEditingPool} />
+      <DiscardGuard when={pools.isEdited || pools.hasTypedText} />
     </ReorderScreen>
   );
 }

@@ -65,7 +65,7 @@ function Pools({ miner, view, read }: Gated<PoolsView>) {
         onChange={setChange}
         onWritten={(written) => change?.kind === 'pools' && tookHold(written) && list.reset()}
       />
-      <DiscardGuard when={isEdited || !showsList} />
+      <DiscardGuard when={isEdited || list.hasTypedText} />
     </ReorderScreen>
   );
 }
