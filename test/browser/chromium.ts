@@ -11,9 +11,9 @@ export const PHONE = {
 };
 
 export function launchOptions() {
-  const { PITLAMP_CHROMIUM, PATH = '' } = process.env;
-  const onPath = PATH.split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
-  const executablePath = PITLAMP_CHROMIUM || onPath.find(existsSync);
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const onPath = folders.flatMap((folder) => NAMES.map((name) => join(folder, name)));
+  const executablePath = process.env.PITLAMP_CHROMIUM || onPath.find(existsSync);
   if (!executablePath) throw new Error('Chromium is not on PATH. Name it in PITLAMP_CHROMIUM.');
-  return { executablePath, args: ['--disable-gpu'] };
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }
