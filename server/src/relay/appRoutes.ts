@@ -10,7 +10,7 @@ import { readAudience } from './audience';
 import type { Courier } from './courier';
 import { claim, pushedAmong, registerDevice } from './devices';
 import { noticeDraft } from './messages';
-import { enqueue, isPremium } from './outbox';
+import { enqueue, holdingAccount, isPremium } from './outbox';
 import { pair, readPairing, unpair } from './pairings';
 
 async function readStatus(context: Context, { id, accountId }: Session) {
@@ -37,7 +37,7 @@ export function addAppRoutes(api: Api, context: Context, courier: Courier) {
     return { credential: await pair(db, { ...body, accountId, pairedAt: clock.now() }) };
   });
 
-  signedIn(remoteAlertsApi.unpair, ({ caller }) => unpair(db, caller.accountId));
+  signedIn(remoteAlertsApi.unpair, ({ caller }) => unpair(context, caller.accountId));
 
   signedIn(remoteAlertsApi.status, ({ caller }) => readStatus(context, caller));
 
@@ -63,7 +63,9 @@ export function addAppRoutes(api: Api, context: Context, courier: Courier) {
   const claims = createLimit(context, 'claims in an hour');
   signedIn(remoteAlertsApi.claimEvents, async ({ caller, body }) => {
     await claims.spend(caller.id);
-    await claim(context, caller, body.eventIds, 'phone');
+    await holdingAccount(context, caller.accountId, (held) =>
+      claim(held, caller, body.eventIds, 'phone')
+    );
     return { pushed: await pushedAmong(context, caller.id, body.eventIds) };
   });
 }

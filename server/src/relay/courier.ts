@@ -5,6 +5,7 @@ import { MINUTE_MS, SECOND_MS } from '@pitlamp/core/time';
 import type { Context } from '../context';
 import { CHANNELS, type Outcome } from './channels';
 import { inTransaction } from './outbox';
+import type { QueuedMessage } from './tables';
 
 const LANES = 3;
 const DELAY_MS = {
@@ -38,6 +39,18 @@ const takeNext = ({ db, clock }: Context, channel: Channel) =>
     .skipLocked()
     .executeTakeFirst();
 
+/**
+ * Keeps the account and the session from being deleted during a send. False if that has begun: it
+ * then waits for this message's row, so waiting for it in turn would be a deadlock.
+ */
+async function holdRecipient({ db }: Context, { accountId, sessionId }: QueuedMessage) {
+  const hold = async (table: 'accounts' | 'sessions', id: string) => {
+    const row = db.selectFrom(table).select('id').where('id', '=', id);
+    return (await row.forKeyShare().skipLocked().execute()).length > 0;
+  };
+  return (await hold('accounts', accountId)) && (sessionId === null || hold('sessions', sessionId));
+}
+
 function settle({ db, clock }: Context, id: string, outcome: Outcome) {
   if (outcome === 'finished') return db.deleteFrom('outbox').where('id', '=', id).execute();
   const change =
@@ -52,7 +65,8 @@ const sendNext = (outer: Context, channel: Channel) =>
   inTransaction(outer, async (context) => {
     const message = await takeNext(context, channel);
     if (!message) return 'nothing-due';
-    const outcome = await CHANNELS[channel](context, message);
+    const isHeld = await holdRecipient(context, message);
+    const outcome = isHeld ? await CHANNELS[channel](context, message) : 'retry';
     await settle(context, message.id, outcome);
     return outcome;
   });

@@ -4,12 +4,12 @@ import { Refusal } from '@pitlamp/core/http/refusal';
 
 import type { Session } from '../accounts/sessions';
 import type { Context } from '../context';
-import { inTransaction } from './outbox';
+import { holdingAccount } from './outbox';
 
 const MAX_DEVICES = 20;
 
 export const registerDevice = (context: Context, { id, accountId }: Session, device: Device) =>
-  inTransaction(context, async ({ db }) => {
+  holdingAccount(context, accountId, async ({ db }) => {
     await db.deleteFrom('devices').where('sessionId', '=', id).execute();
     // A token is one phone, so it follows whoever signed in there last.
     const row = { ...device, sessionId: id, accountId };

@@ -29,7 +29,7 @@ function addHubRoutes(api: Api, context: Context, courier: Courier) {
     return { deferred };
   });
 
-  hub(relayApi.unlink, ({ caller }) => unpair(context.db, caller.accountId));
+  hub(relayApi.unlink, ({ caller }) => unpair(context, caller.accountId));
 }
 
 async function forgetOld({ db, clock, log }: Context) {

@@ -8,6 +8,21 @@ import type { Draft } from './messages';
 export const inTransaction = <T>(context: Context, work: (context: Context) => Promise<T>) =>
   context.db.transaction().execute((db) => work({ ...context, db }));
 
+/**
+ * A transaction on one account's rows. Deleting an account locks it and then all that it owns, so
+ * work that took its locks in any other order could deadlock with that.
+ */
+export const holdingAccount = <T>(
+  outer: Context,
+  accountId: string,
+  work: (context: Context) => Promise<T>
+) =>
+  inTransaction(outer, async (context) => {
+    const account = context.db.selectFrom('accounts').select('id').where('id', '=', accountId);
+    await account.forKeyShare().execute();
+    return work(context);
+  });
+
 export const isPremium = async (context: Context, accountId: string) =>
   (await createEntitlements(context).ofAccount(accountId)).tier === 'premium';
 

@@ -1,9 +1,11 @@
 /** Each account's pairing record, and the credential that its hub dials out with. */
 import type { RemoteAlerts } from '@pitlamp/core/contracts/relay';
 
+import type { Context } from '../context';
 import type { Database } from '../database/database';
 import { isoTime } from '../isoTime';
 import { hashToken, newToken } from '../secrets';
+import { holdingAccount } from './outbox';
 
 export async function readPairing(db: Database, accountId: string): Promise<RemoteAlerts['hub']> {
   const hub = await db
@@ -35,9 +37,9 @@ export async function pair(db: Database, pairing: NewPairing) {
   return credential;
 }
 
-export const unpair = (db: Database, accountId: string) =>
-  db.transaction().execute(async (tx) => {
+export const unpair = (context: Context, accountId: string) =>
+  holdingAccount(context, accountId, async ({ db }) => {
     for (const table of ['hubs', 'outbox', 'deviceEvents'] as const) {
-      await tx.deleteFrom(table).where('accountId', '=', accountId).execute();
+      await db.deleteFrom(table).where('accountId', '=', accountId).execute();
     }
   });

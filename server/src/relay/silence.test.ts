@@ -93,3 +93,18 @@ test('when every home goes quiet at once, only one that stays quiet is alarmed',
   await pass(5, ...others);
   expect([await home.subjects(), await others[0].subjects()]).toEqual([['Home unreachable'], []]);
 });
+
+test.each([
+  [200, ['Home unreachable']],
+  [502, []],
+])('after half an hour without any home, and a %i at its own address: %j', async (status, told) => {
+  const homes = [home, await linkHome(backend), await linkHome(backend)];
+  const subjects = () => Promise.all(homes.map((one) => one.subjects()));
+  await pass(1, ...homes);
+  proxyStatus = status;
+  await pass(29);
+  expect(await subjects()).toEqual([[], [], []]);
+  await pass(1);
+  await backend.runJob('deliver-alerts');
+  expect(await subjects()).toEqual([told, told, told]);
+});

@@ -5,13 +5,15 @@ import type { Context } from '../context';
 import { callOut } from '../outbound';
 import { hashToken } from '../secrets';
 import { noticeDraft } from './messages';
-import { enqueue, inTransaction } from './outbox';
+import { enqueue, holdingAccount } from './outbox';
 
 const SILENCE_MS = 5 * MINUTE_MS;
 /** Sweeps and heartbeats come each minute, so a longer gap than this is a break. */
 const BREAK_MS = 2.5 * MINUTE_MS;
-/** When every one of this many homes goes quiet at once, the fault is at our end. */
+/** When every one of this many homes goes quiet at once, the fault is probably at our end. */
 const UNLIKELY_COINCIDENCE = 3;
+/** One district's power cut looks the same, so that doubt holds alarms back only this long. */
+const DOUBT_MS = 25 * MINUTE_MS;
 
 /** Whether a hub could get through, as far as can be told from inside. */
 async function isReachable({ db, clock, settings }: Context) {
@@ -23,8 +25,9 @@ async function isReachable({ db, clock, settings }: Context) {
     ])
     .where('unreachable', '=', false)
     .executeTakeFirstOrThrow();
-  if (watched > 0 && clock.now() - lastHeardAt < BREAK_MS) return true;
-  if (watched >= UNLIKELY_COINCIDENCE) return false;
+  const quietMs = clock.now() - lastHeardAt;
+  if (watched > 0 && quietMs < BREAK_MS) return true;
+  if (watched >= UNLIKELY_COINCIDENCE && quietMs <= DOUBT_MS) return false;
   if (!settings.PUBLIC_URL) return true;
   return callOut({ baseURL: settings.PUBLIC_URL, url: '/health' }).then(
     () => true,
@@ -63,7 +66,7 @@ interface SeenHub {
 
 /** Raises or ends a hub's alarm and says so, unless it has changed since it was `seen`. */
 const turn = (outer: Context, seen: SeenHub, at: number) =>
-  inTransaction(outer, async (context) => {
+  holdingAccount(outer, seen.accountId, async (context) => {
     const { numUpdatedRows } = await context.db
       .updateTable('hubs')
       .set({ unreachable: !seen.unreachable })
