@@ -122,6 +122,18 @@ describe('pairing', () => {
     expect(await phoneNames(phone)).toEqual(['A phone']);
   });
 
+  it('keeps the earlier pairing when a new one fails midway', async () => {
+    const { phone } = await startPairedHouse();
+    const { link } = phone;
+    const other = await startHouse();
+    other.hub.engine.mergeRoster = async () => ({ ok: false, error: { reason: 'storage' } });
+
+    expect((await other.pair(phone)).ok).toBe(false);
+
+    expect(phone.link).toBe(link);
+    expect(phone.watch()).toMatchObject({ watcher: 'hub', trouble: null });
+  });
+
   it.each([
     ['hub-outdated', 200, { service: 'pitlamp-hub', hubId: 'a', protocol: HUB_PROTOCOL - 1 }],
     ['app-outdated', 200, { service: 'pitlamp-hub', hubId: 'a', protocol: HUB_PROTOCOL + 1 }],

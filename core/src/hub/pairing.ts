@@ -66,9 +66,12 @@ export async function pairWithHub(
     return fail(failure);
   }
 
-  const merged = await parts.secrets
-    .set(HUB_TOKEN_KEY, token)
-    .then(() => handOver(call, parts))
+  const merged = await handOver(call, parts)
+    .then(async (handed) => {
+      // Last, because it replaces the token of a pairing that must outlive any failure of this one.
+      if (handed.ok) await parts.secrets.set(HUB_TOKEN_KEY, token);
+      return handed;
+    })
     .catch(() => null);
   if (!merged?.ok) return withdraw(merged ? troubleOf(merged.error) : 'storage');
 
