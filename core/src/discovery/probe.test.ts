@@ -17,6 +17,7 @@ const withoutWeb = (standIn) => ({ ...standIn, http: undefined });
 test.each([
   ['a router', answering('<html><title>Router</title></html>'), 'not-a-miner'],
   ['a printer', answering('{"DeviceModel":"LaserJet","sn_str":"1","temp":30}'), 'not-a-miner'],
+  ['a version number', answering('{"major":1,"minor":4,"patch":0}'), 'not-a-miner'],
   ['an empty object', answering('{}'), 'not-a-miner'],
   ['a miner that refuses the caller', answering('Unauthorized', 401), 'caller-refused'],
   ['a reply over 1 MB', answering(' '.repeat(1_000_001)), 'too-large'],

@@ -30,6 +30,9 @@ export async function hasRest(link: MinerLink) {
   return [version.major, version.minor, version.patch].every(Number.isInteger);
 }
 
+/** Many a device that is no miner gives the same three numbers, so its front page has to agree. */
+export const hasFrontPage = async (link: MinerLink) => /braiins/i.test((await link.http('/')).body);
+
 /** The build of the mining program, if the socket is that of Braiins OS. */
 export async function socketBuild(link: MinerLink) {
   const version = await askRow(link, 'version');

@@ -1,6 +1,6 @@
 /** Braiins OS, on Antminers and on the Braiins Mini Miner. */
 import type { Driver } from '../../driver';
-import { askDevice, hasRest, LABEL, socketBuild } from './api';
+import { askDevice, hasFrontPage, hasRest, LABEL, socketBuild } from './api';
 import { braiinsControl } from './control';
 import { readRest } from './readRest';
 import { readSocket } from './readSocket';
@@ -11,7 +11,7 @@ export const braiins: Driver = {
   kind: 'stock-firmware',
   login: { factory: { user: 'root', password: '' } },
   async recognise(link) {
-    if (await hasRest(link)) return { model: null };
+    if ((await hasRest(link)) && (await hasFrontPage(link))) return { model: null };
     return (await socketBuild(link)) ? { model: (await askDevice(link)).model } : null;
   },
   read: async (link) => ((await hasRest(link)) ? readRest(link) : readSocket(link)),
