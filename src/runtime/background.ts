@@ -6,16 +6,21 @@ import type { Services } from '@/services/services';
 
 /** Systems end a background task after about 30 s, and the widget must have its turn first. */
 const BUDGET_MS = 24 * SECOND_MS;
+/** How long the miners wait for the tier and the coins. A later answer serves the next round. */
+const HEAD_START_MS = 1.5 * SECOND_MS;
 
 export async function runBackgroundRound(services: Services) {
-  let stopTimer: (() => void) | undefined;
-  const timeIsUp = new Promise<void>((resolve) => {
-    stopTimer = services.clock.after(BUDGET_MS, resolve);
-  });
+  const timerStops: (() => void)[] = [];
+  const after = (delayMs: number) =>
+    new Promise<void>((resolve) => timerStops.push(services.clock.after(delayMs, resolve)));
+  const [timeIsUp, headStartIsOver] = [after(BUDGET_MS), after(HEAD_START_MS)];
   try {
-    const { fleet, widget } = await runtimeFor(services);
+    const { account, coins, fleet, widget } = await runtimeFor(services);
+    const news = Promise.allSettled([account.refresh(), coins.refresh()]);
+    await Promise.race([news, headStartIsOver]);
     await Promise.race([fleet.refresh(), timeIsUp]).finally(widget.publish);
+    await Promise.race([news, timeIsUp]);
   } finally {
-    stopTimer?.();
+    timerStops.forEach((stop) => stop());
   }
 }
