@@ -104,7 +104,7 @@ const withoutPassword = ({ url, worker, isActive }: Details['pools'][number]) =>
 export function buildReport(
   identity: Pick<Identity, 'model' | 'algorithm'> & Partial<Identity>,
   measures: Partial<Omit<Measures, 'efficiencyJth'>>,
-  details: Partial<Details>
+  details: Partial<Details> = {}
 ): Report {
   const { hashrateThs = null, powerW = null } = measures;
   return {
