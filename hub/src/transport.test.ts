@@ -1,6 +1,7 @@
 import { createServer } from 'node:http';
 import { createServer as createSocketServer } from 'node:net';
 
+import { createHttpExchange } from '@pitlamp/core/transport/http';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { listen } from '../../dev/listen';
@@ -11,14 +12,6 @@ async function addressOf(server) {
   onTestFinished(close);
   return { host: '127.0.0.1', port, timeoutMs: 20_000, signal: new AbortController().signal };
 }
-
-const ask = async (handler, request = {}) =>
-  nodeTransport.http({
-    ...(await addressOf(createServer(handler))),
-    method: 'GET',
-    path: '/',
-    ...request,
-  });
 
 const call = async (onRequest, request = {}) =>
   nodeTransport.socket({
@@ -35,7 +28,18 @@ const failsAs = (exchange, reason) =>
 
 afterEach(() => vi.unstubAllEnvs());
 
-describe('HTTP', () => {
+describe.each([
+  ['Node', nodeTransport.http],
+  ['axios, as on a phone', createHttpExchange({ adapter: 'http' })],
+])('HTTP through %s', (_, http) => {
+  const ask = async (handler, request = {}) =>
+    http({
+      ...(await addressOf(createServer(handler))),
+      method: 'GET',
+      path: '/',
+      ...request,
+    });
+
   test('gives any status, lower-case header names and the body as text', async () => {
     const reply = await ask((_, response) =>
       response.writeHead(401, { 'WWW-Authenticate': 'Digest' }).end('{"name":"Küche"}')

@@ -1,10 +1,10 @@
 /** The way to miners from Node. */
-import { Agent } from 'node:http';
 import { connect } from 'node:net';
 
 import type { Transport } from '@pitlamp/core/ports/transport';
-import { createHttpExchange } from '@pitlamp/core/transport/http';
 import { createSocketExchange, type Dial } from '@pitlamp/core/transport/socket';
+
+import { http } from './http';
 
 const dial: Dial = ({ host, port, bytes, onPacket, onEnd }) => {
   const socket = connect({ host, port, noDelay: true }, () => socket.write(bytes));
@@ -13,6 +13,6 @@ const dial: Dial = ({ host, port, bytes, onPacket, onEnd }) => {
 };
 
 export const nodeTransport: Transport = {
-  http: createHttpExchange({ adapter: 'http', httpAgent: new Agent({ keepAlive: false }) }),
+  http,
   socket: createSocketExchange(dial),
 };

@@ -74,7 +74,7 @@ export async function startTestBackend({
     const { token } = (await request('POST', '/auth/session', { body: { email, code } })).body;
     // Every test calls from one address, which would soon use up that caller's allowance.
     await main.db.deleteFrom('rateLimits').execute();
-    return { email, token };
+    return { email, token: token as string };
   }
 
   return {

@@ -11,6 +11,9 @@ import type { Report } from './report';
 /** Covers every request of an operation, bodies included. Shorter than the time between polls. */
 const DEFAULT_DEADLINE_MS = 8000;
 
+/** Without a reason of its own, each abort would build an exception with a stack trace. */
+const OVER = new MinerError('cancelled');
+
 /** A miner whose firmware is known. A stored `Miner` is one. */
 export interface Target extends Endpoint {
   driverId: string;
@@ -119,7 +122,7 @@ export function createMinerClient({ transport, clock, drivers }: Parts): MinerCl
       // Any other error came from a reply that a driver choked on, and may quote that reply.
       return fail(error instanceof MinerError ? error.failure : { reason: 'garbled' });
     } finally {
-      requests.abort();
+      requests.abort(OVER);
     }
   }
 

@@ -1,4 +1,4 @@
-/** HTTP to a miner, the same on a phone and on the hub. */
+/** HTTP to a miner, over a stack that axios can drive. */
 import axios, { AxiosError, type CreateAxiosDefaults } from 'axios';
 
 import { MinerError } from '../firmware/failure';

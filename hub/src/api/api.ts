@@ -2,10 +2,10 @@
 import { HUB_PROTOCOL, hubAccessApi, openHubApi } from '@pitlamp/core/contracts/hub';
 import { createApi } from '@pitlamp/core/http/api';
 import { Refusal } from '@pitlamp/core/http/refusal';
-import { compress } from 'hono/compress';
 
 import type { HubContext } from './context';
 import { addFleetRoutes } from './fleetRoutes';
+import { gzip } from './gzip';
 
 /** A hundred miners with their baselines are about 200 kB. */
 const MAX_BODY_BYTES = 4_000_000;
@@ -23,7 +23,7 @@ export function createHubApi(context: HubContext) {
     maxBodyBytes: MAX_BODY_BYTES,
     onFault: (err, http) => log.error({ err, path: http.req.path }, 'A request failed.'),
   });
-  api.app.use(compress());
+  api.app.use(gzip);
 
   api.open(openHubApi.health, () => ({
     service: 'pitlamp-hub' as const,

@@ -11,24 +11,30 @@ const keyAt = (slot: number, key: string) =>
 
 const slotsOf = (info: Fields) => ('fallbackStratumURL' in info ? [0, 1] : [0]);
 
-/** A slot's fields under the first slot's names. A key without a twin belongs to no one pool. */
-function recordAt(info: Fields, slot: number): Fields {
-  const keys = Object.keys(info).filter(
-    (key) => POOL_KEY.test(key) && slotsOf(info).every((each) => keyAt(each, key) in info)
-  );
-  return Object.fromEntries(
-    ['stratumURL', 'stratumPort', 'stratumUser', ...keys].map((key) => [
+/** A slot's fields under the first slot's names. */
+const fieldsAt = (info: Fields, slot: number, options: string[]): Fields =>
+  Object.fromEntries(
+    ['stratumURL', 'stratumPort', 'stratumUser', ...options].map((key) => [
       key,
       info[keyAt(slot, key)],
     ])
   );
+
+/** A slot with all of its options. A key without a twin belongs to no one pool. */
+function recordAt(info: Fields, slot: number): Fields {
+  const keys = Object.keys(info).filter(
+    (key) => POOL_KEY.test(key) && slotsOf(info).every((each) => keyAt(each, key) in info)
+  );
+  return fieldsAt(info, slot, keys);
 }
 
 export const flatPools = (
   info: Fields,
   activeSlots = [Number(isOn(info.isUsingFallbackStratum))]
 ): MinerPool[] =>
-  slotsOf(info).flatMap((slot) => poolIn(recordAt(info, slot), slot, activeSlots.includes(slot)));
+  slotsOf(info).flatMap((slot) =>
+    poolIn(fieldsAt(info, slot, ['stratumTLS']), slot, activeSlots.includes(slot))
+  );
 
 export const flatPoolRules = (info: Fields): PoolRules => ({
   ...POOL_TEXT_RULES,

@@ -13,7 +13,8 @@ export async function up(db: Kysely<unknown>) {
     rolledUp integer not null default 0,
     ${perMetric((metric) => `${metric} real`)}
   )`.execute(db);
-  await sql`create index samplesByTime on samples (rolledUp, takenAt)`.execute(db);
+  // With the subject in it, one miner's hour is found without visiting the rows of all the others.
+  await sql`create index samplesByTime on samples (rolledUp, takenAt, subject)`.execute(db);
 
   // Keyed by time before subject, so that a whole fleet's open buckets share a few pages.
   await sql`create table rollUps (
