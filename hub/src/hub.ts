@@ -49,6 +49,7 @@ async function assemble(options: HubOptions, { db, engineDb }: Databases): Promi
     secrets,
     newId: randomUUID,
     policy: await policies.inForce(),
+    returnedAt: clock.now(),
     async notify(events) {
       await relay.send(events.map((event) => toDiscreetEvent(event, engine.state.getState())));
       for (const { ruleType, message } of events) log.info({ alert: ruleType }, message);

@@ -101,8 +101,11 @@ export function outcomeText(outcome: Outcome): string {
   if (outcome.status === 'applied' && outcome.replyLost) return t('controls.outcomeBody.replyLost');
   if (outcome.status === 'unknown' && outcome.unreadable)
     return t('controls.outcomeBody.unreadable');
-  if (outcome.status === 'refused' && outcome.words) {
-    return t('controls.outcomeBody.refusedWith', { words: outcome.words });
+  if ('words' in outcome && outcome.words) {
+    const said = t('controls.outcomeBody.refusedWith', { words: outcome.words });
+    return outcome.status === 'refused'
+      ? said
+      : `${t('controls.outcomeBody.partly-applied')} ${said}`;
   }
   if (outcome.status === 'not-applied' && outcome.found) {
     return t('controls.outcomeBody.foundInstead', { settings: settingsLine(outcome.found) });

@@ -33,6 +33,12 @@ export type AnnouncedPools = z.infer<typeof announcedPoolsSchema>;
 const destinationSchema = z.object({ address: z.string(), payout: z.string() });
 export type Destination = z.infer<typeof destinationSchema>;
 
+const announcementSchema = z.object({
+  change: ownChangeSchema,
+  at: z.number(),
+  pools: z.array(destinationSchema).optional(),
+});
+
 export const baselineSchema = z.object({
   /** Random. It goes into the id of each event, wherever this baseline is copied to. */
   lineage: z.string(),
@@ -72,6 +78,8 @@ export const baselineSchema = z.object({
   notifiedAt: z.partialRecord(alertTypeSchema, z.number()),
   /** When the user last announced each kind of change. */
   announcedAt: z.partialRecord(ownChangeSchema, z.number()),
+  /** The latest ones, oldest first, so that one can be taken back or repeated to a hub. */
+  announcements: z.array(announcementSchema).optional(),
 });
 export type Baseline = z.infer<typeof baselineSchema>;
 

@@ -1,15 +1,19 @@
 /** The engine's commands on alerts. */
-import type { Fleet } from '../fleet/fleet';
+import type { Fleet, FleetResult } from '../fleet/fleet';
 import type { Ledger } from '../fleet/ledger';
-import { withDossiers } from '../fleet/snapshot';
+import { withDossiers, type Dossier } from '../fleet/snapshot';
 import type { Clock } from '../ports/clock';
 import { done, fail, ok } from '../result';
-import { withAnnouncement } from './judge';
+import { withAnnouncement, withoutAnnouncement } from './announcements';
 import { logDismissed } from './log';
 import { alertRuleSchema } from './model';
+import { isRecent } from './observation';
 import { DEFAULT_RULES, identifyRule, withRules } from './rules';
 
-type AlertCommands = Pick<Fleet, 'saveRule' | 'removeRule' | 'dismissEvent' | 'announceChange'>;
+type AlertCommands = Pick<
+  Fleet,
+  'saveRule' | 'removeRule' | 'dismissEvent' | 'announceChange' | 'withdrawChange'
+>;
 
 export function createAlertCommands({
   ledger,
@@ -18,6 +22,18 @@ export function createAlertCommands({
   ledger: Ledger;
   clock: Clock;
 }): AlertCommands {
+  /** A full disk must not stand in the way of a change to a miner, so this cannot fail on storage. */
+  async function amend(
+    minerId: string,
+    change: (dossier: Dossier) => Partial<Dossier>
+  ): FleetResult {
+    await ledger.note((before) => {
+      const dossier = before.dossiers.get(minerId);
+      return dossier ? withDossiers(before, [{ ...dossier, ...change(dossier) }]) : before;
+    });
+    return ledger.current().dossiers.has(minerId) ? done : fail({ reason: 'not-found' });
+  }
+
   return {
     saveRule: (input) =>
       ledger.edit((before) => {
@@ -44,17 +60,17 @@ export function createAlertCommands({
           : fail({ reason: 'not-found' })
       ),
 
-    // A full disk must not stand in the way of a change to a miner, so this cannot fail on storage.
-    async announceChange(minerId, change, pools) {
-      await ledger.note((before) => {
-        const dossier = before.dossiers.get(minerId);
-        if (!dossier) return before;
-        const baseline = withAnnouncement(dossier.baseline, change, clock.now(), pools);
-        const vitals =
-          change === 'restart' ? { ...dossier.vitals, restarting: true } : dossier.vitals;
-        return withDossiers(before, [{ ...dossier, baseline, vitals }]);
-      });
-      return ledger.current().dossiers.has(minerId) ? done : fail({ reason: 'not-found' });
-    },
+    announceChange: (minerId, change, pools) =>
+      amend(minerId, ({ baseline, vitals }) => ({
+        baseline: withAnnouncement(baseline, change, clock.now(), pools),
+        vitals: change === 'restart' ? { ...vitals, restarting: true } : vitals,
+      })),
+
+    withdrawChange: (minerId, change) =>
+      amend(minerId, ({ baseline: before, vitals }) => {
+        const baseline = withoutAnnouncement(before, change);
+        const restarting = vitals.restarting && isRecent(baseline.announcedAt.restart, clock.now());
+        return { baseline, vitals: { ...vitals, restarting } };
+      }),
   };
 }

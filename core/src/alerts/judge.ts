@@ -1,11 +1,10 @@
 /** Judges a miner's reading, or its silence, against its baseline. Nothing here has an effect. */
 import type { Report } from '../firmware/report';
-import type { OwnChange } from '../fleet/fleet';
-import type { AnnouncedPools, Baseline } from './baseline';
+import type { Baseline } from './baseline';
 import { judgeBlock } from './judges/block';
 import { judgeHashing } from './judges/hashing';
 import { judgeHeat } from './judges/heat';
-import { judgePools, withIntention } from './judges/pools';
+import { judgePools } from './judges/pools';
 import { judgeRecord } from './judges/record';
 import { isExcused, observe, type Scene } from './observation';
 import { openVerdict, type Verdict } from './verdict';
@@ -67,14 +66,3 @@ export function judgeSilence(before: Baseline, scene: Scene): Verdict {
 
 export const showsBlock = (before: Baseline, report: Report, scene: Scene) =>
   judgeBlock(before, observe(before, report, scene)).isFound;
-
-export const withAnnouncement = (
-  baseline: Baseline,
-  change: OwnChange,
-  now: number,
-  pools?: AnnouncedPools
-): Baseline => ({
-  ...baseline,
-  announcedAt: { ...baseline.announcedAt, [change]: now },
-  pools: pools ? withIntention(baseline.pools, pools) : baseline.pools,
-});

@@ -15,6 +15,8 @@ export interface Scene {
   rules: readonly AlertRule[];
   policy: Policy;
   now: number;
+  /** On a hub, when it started. Phones may have changed miners while it was down. */
+  returnedAt?: number;
 }
 
 export interface Observation extends Scene, Report {

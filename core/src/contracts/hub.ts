@@ -123,6 +123,14 @@ export const hubFleetApi = {
     body: z.object({ change: ownChangeSchema, pools: announcedPoolsSchema.optional() }),
     refusals: NOT_FOUND,
   },
+  withdrawChange: {
+    method: 'post',
+    path: '/miners/{id}/withdrawals',
+    summary: 'Say that the change last announced did not happen, so that it excuses nothing.',
+    params: byId,
+    body: z.object({ change: ownChangeSchema }),
+    refusals: NOT_FOUND,
+  },
   saveRule: {
     method: 'put',
     path: '/rules',

@@ -70,6 +70,8 @@ export const outcomeSchema = z.discriminatedUnion('status', [
   z.object({ status: z.literal('applied'), replyLost: z.boolean().optional() }),
   z.object({ status: z.literal('needs-restart') }),
   z.object({ status: z.literal('refused'), words: z.string().nullable() }),
+  /** The miner took the first steps of the change, and refused a later one. */
+  z.object({ status: z.literal('partly-applied'), words: z.string().nullable() }),
   /** `found` is what the miner has instead, if that is neither the old nor the new settings. */
   z.object({ status: z.literal('not-applied'), found: settingsSchema.optional() }),
   /** With `unreadable`, the miner said yes to something that it never reports. */

@@ -11,6 +11,6 @@ export interface ControlParts {
   client: MinerClient;
   clock: Clock;
   secrets: SecretStore;
-  fleet: Pick<Fleet, 'state' | 'announceChange' | 'editMiner' | 'readHistory'>;
+  fleet: Pick<Fleet, 'state' | 'announceChange' | 'withdrawChange' | 'editMiner' | 'readHistory'>;
   newId: () => string;
 }

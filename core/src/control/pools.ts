@@ -27,6 +27,7 @@ export interface PoolsChange {
 }
 
 const lineOf = ({ url, worker }: PoolLine) => ({ url, worker });
+const withoutPassword = (pool: PoolLine): SavedPool => ({ ...lineOf(pool), password: null });
 const slotsOf = (pools: MinerPool[]) => pools.map(({ slot }) => slot).join();
 
 export function planPools(
@@ -95,7 +96,7 @@ export function createPools(
   async function reconcile(minerId: string, pools: MinerPool[]) {
     let saved = await readSavedPools(parts, minerId);
     if (!saved.length) {
-      saved = pools.map((pool) => ({ ...lineOf(pool), password: null }));
+      saved = pools.map(withoutPassword);
       await savePools(parts, minerId, saved);
     }
     const active = isSameList(saved, pools) ? pools.findIndex(({ isActive }) => isActive) : -1;
@@ -125,7 +126,7 @@ export function createPools(
           drafts.some((one) => one.password !== null && isSamePool(one, pool))
       );
       const trusted = basis.saved.map((pool) =>
-        doubted.includes(pool) ? { ...pool, password: null } : pool
+        doubted.includes(pool) ? withoutPassword(pool) : pool
       );
       if (doubted.length) await store(minerId, trusted);
 
@@ -137,6 +138,9 @@ export function createPools(
       };
       const written = await write(minerId, job, credentials);
       if (tookHold(written)) await store(minerId, sent);
+      // Part of it waits for a restart, and nobody knows which of its passwords.
+      else if (written.ok && written.value.status === 'partly-applied')
+        await store(minerId, sent.map(withoutPassword));
       else if (!written.ok && doubted.length) await store(minerId, basis.saved);
       return written;
     },

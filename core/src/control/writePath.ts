@@ -36,15 +36,22 @@ export function tookHold(written: Written) {
 }
 
 export function createWritePath({ db, clock, fleet }: ControlParts, visits: Visits): Write {
-  const announce = (minerId: string, { topic, pools }: Job) =>
+  const waitBriefly = (telling: Promise<unknown>) =>
     new Promise<void>((resolve) => {
-      if (topic === 'identify') return resolve();
       const stopTimer = clock.after(ANNOUNCE_WAIT_MS, resolve);
-      void fleet.announceChange(minerId, topic, pools).then(stopTimer).then(resolve);
+      void telling.then(stopTimer).then(resolve);
     });
 
+  /** Resolves with the way to take the announcement back. */
+  async function announce(minerId: string, { topic, pools }: Job) {
+    if (topic === 'identify') return null;
+    const told = fleet.announceChange(minerId, topic, pools);
+    await waitBriefly(told);
+    return () => waitBriefly(told.then(() => fleet.withdrawChange(minerId, topic)));
+  }
+
   return async (minerId, job, credentials = {}) => {
-    await announce(minerId, job);
+    const withdraw = await announce(minerId, job);
 
     const sent: { plan?: Plan; logOutcome?: ReturnType<typeof logChange> } = {};
     const reply = await visits.write(minerId, job.topic, credentials, async (sight, link) => {
@@ -61,14 +68,17 @@ export function createWritePath({ db, clock, fleet }: ControlParts, visits: Visi
       if (reply.ok) return ok(await readBack(reply.value.plan, reply.value.effect, look, clock));
       if (!sent.plan || isTurnedAway(reply.error)) return reply;
       const failure = failureOf(reply.error);
-      if (failure?.reason === 'rejected')
-        return ok({ status: 'refused', words: failure.detail ?? null });
+      if (failure?.reason === 'rejected') {
+        const status = failure.partway ? 'partly-applied' : 'refused';
+        return ok({ status, words: failure.detail ?? null });
+      }
       // The write left and its reply was lost. It may have landed, so it is never sent again.
       return ok(await readBack(sent.plan, null, look, clock));
     }
 
     const written = await conclude();
     await sent.logOutcome?.(written.ok ? written.value : null);
+    if (!written.ok || written.value.status === 'refused') await withdraw?.();
     return written;
   };
 }

@@ -28,6 +28,8 @@ export const minerFailureSchema = z.object({
   ]),
   /** Short and safe to show. Never a raw reply, which may hold wallets and passwords. */
   detail: z.string().optional(),
+  /** The miner had already taken part of the change that it `rejected`. */
+  partway: z.boolean().optional(),
 });
 export type MinerFailure = z.infer<typeof minerFailureSchema>;
 

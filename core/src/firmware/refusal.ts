@@ -27,3 +27,19 @@ export function refusal(words: unknown, secrets: string[] = []) {
     .slice(0, MAX_REASON_LENGTH);
   return new MinerError('rejected', reason || undefined);
 }
+
+/** Sends a change that takes several commands, and marks a refusal that follows a success. */
+export async function sendInSteps<Step>(
+  steps: Step[],
+  send: (step: Step, index: number) => Promise<unknown>
+) {
+  for (const [index, step] of steps.entries()) {
+    try {
+      await send(step, index);
+    } catch (error) {
+      const isRefusal = error instanceof MinerError && error.failure.reason === 'rejected';
+      if (isRefusal && index > 0) error.failure.partway = true;
+      throw error;
+    }
+  }
+}

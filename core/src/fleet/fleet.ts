@@ -36,5 +36,7 @@ export interface Fleet {
   dismissEvent(eventId: string): FleetResult;
   /** Of the pool lists that the miner may show afterwards, only `pools` raises no alert. */
   announceChange(minerId: string, change: OwnChange, pools?: AnnouncedPools): FleetResult;
+  /** The change that was last announced did not happen, so it excuses nothing. */
+  withdrawChange(minerId: string, change: OwnChange): FleetResult;
   readHistory(query: HistoryQuery): FleetResult<Series>;
 }

@@ -23,11 +23,16 @@ import type { Place, Whereabouts } from './whereabouts';
 
 type Failed = Poll & { failure: MinerFailure };
 
-export const sceneOf = ({ rules, policy }: Snapshot, miner: Miner, now: number): Scene => ({
+export const sceneOf = (
+  { rules, policy, returnedAt }: Snapshot,
+  miner: Miner,
+  now: number
+): Scene => ({
   miner,
   rules,
   policy,
   now,
+  returnedAt,
 });
 
 export const withSteps = (snapshot: Snapshot, steps: readonly Step[]): Snapshot => ({

@@ -19,10 +19,11 @@ interface Parts {
   db: Database;
   history: History;
   policy: Policy;
+  returnedAt?: number;
 }
 
-export async function openLedger({ db, history, policy }: Parts) {
-  let current = await readSnapshot(db, policy);
+export async function openLedger({ db, history, policy, returnedAt }: Parts) {
+  let current: Snapshot = { ...(await readSnapshot(db, policy)), returnedAt };
   /** Lags behind `current` while writes fail, so the first one that works makes up for them. */
   let stored = current;
   const state = createStore(() => toFleetState(current));

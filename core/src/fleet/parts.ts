@@ -16,6 +16,8 @@ export interface EngineParts {
   secrets: SecretStore;
   newId: () => string;
   policy: Policy;
+  /** A hub gives the time of its start, since phones may have changed miners while it was down. */
+  returnedAt?: number;
   /**
    * Raises one notification for these events, under the id of the first, and tells whether it was
    * delivered. If it throws, or the host dies meanwhile, it is called again with the same events.

@@ -25,6 +25,8 @@ export interface Snapshot {
   homeSubnets: string[] | null;
   away: boolean;
   policy: Policy;
+  /** On a hub, when it started. */
+  returnedAt?: number;
 }
 
 export const newDossier = (miner: Miner, baseline = emptyBaseline(miner.id)): Dossier => ({

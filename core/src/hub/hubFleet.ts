@@ -12,6 +12,7 @@ import type { SecretStore } from '../ports/secrets';
 import { done, fail, ok, type Result } from '../result';
 import { troubleOf, type HubTrouble } from './line';
 import { rekeyReplica, rekeyRoster, rekeyRule, translatorsOf, type HubLink } from './link';
+import { missedEdits } from './missedEdits';
 
 export interface HubFleetParts {
   engine: Engine;
@@ -73,18 +74,41 @@ export function createHubFleet(link: HubLink, call: Caller, parts: HubFleetParts
         )
       : done;
 
+  const dismissEvent = (id: string) => asFleet(call(routes.dismissEvent, { params: { id } }));
+  const announceChange: Fleet['announceChange'] = (minerId, change, pools) =>
+    asFleet(call(routes.announceChange, { params: miner(minerId), body: { change, pools } }));
+
+  async function readFleet() {
+    const read = await call(routes.read, {});
+    return read.ok
+      ? ok({ ...read.value, replica: rekeyReplica(read.value.replica, toPhone) })
+      : read;
+  }
+
+  /** Tells the hub of the pool edits that it missed, before its baselines replace the phone's. */
+  async function readCaughtUp(falseAlertIds: Set<string>) {
+    const read = await readFleet();
+    const missed = read.ok ? missedEdits(engine.exportReplica(), read.value.replica) : [];
+    for (const { minerId, pools, falseAlertId } of missed) {
+      if (falseAlertId) falseAlertIds.add(falseAlertId);
+      await (falseAlertId ? dismissEvent(falseAlertId) : announceChange(minerId, 'pools', pools));
+    }
+    return missed.length ? readFleet() : read;
+  }
+
   return {
     sendPolicy,
     async pull() {
       // A hub that answers but cannot store the policy is still worth reading.
       const sent = await sendPolicy();
-      const read = sent.ok || sent.error.status ? await call(routes.read, {}) : sent;
+      const falseAlertIds = new Set<string>();
+      const read = sent.ok || sent.error.status ? await readCaughtUp(falseAlertIds) : sent;
       if (!read.ok) return fail(troubleOf(read.error));
       await engine.stop();
-      const replica = rekeyReplica(read.value.replica, toPhone);
+      const { replica, status } = read.value;
       const pushed = await pushedAmong(replica.events);
-      await engine.adoptReplica(replica, ({ id }) => !pushed.has(id));
-      return ok(read.value.status);
+      await engine.adoptReplica(replica, ({ id }) => !pushed.has(id) && !falseAlertIds.has(id));
+      return ok(status);
     },
     async mergeRoster(roster, { source }) {
       const body = { roster: rekeyRoster(roster, toHub), source };
@@ -121,9 +145,10 @@ export function createHubFleet(link: HubLink, call: Caller, parts: HubFleetParts
       const id = rule ? rekeyRule(rule, toHub).id : ruleId;
       return asFleet(call(routes.removeRule, { params: { id } }));
     },
-    dismissEvent: (id) => asFleet(call(routes.dismissEvent, { params: { id } })),
-    announceChange: (minerId, change, pools) =>
-      asFleet(call(routes.announceChange, { params: miner(minerId), body: { change, pools } })),
+    dismissEvent,
+    announceChange,
+    withdrawChange: (minerId, change) =>
+      asFleet(call(routes.withdrawChange, { params: miner(minerId), body: { change } })),
     readHistory: ({ minerId, ...query }) =>
       asFleet(
         call(routes.readHistory, {

@@ -57,6 +57,7 @@ export function createSwitchingFleet({ engine, arbiter, pairedHub }: Parts): Swi
         : edit((owner) => owner.mergeRoster(roster, options)),
     dismissEvent: (eventId) => tellBoth((side) => side.dismissEvent(eventId)),
     announceChange: (...change) => tellBoth((side) => side.announceChange(...change)),
+    withdrawChange: (...change) => tellBoth((side) => side.withdrawChange(...change)),
     async readHistory(query) {
       const [own, hubs] = await Promise.all([
         engine.readHistory(query),

@@ -40,6 +40,9 @@ export function addFleetRoutes(paired: Routes<string>, { engine, policies, statu
   paired(routes.announceChange, ({ params, body }) =>
     orRefusal(engine.announceChange(params.id, body.change, body.pools))
   );
+  paired(routes.withdrawChange, ({ params, body }) =>
+    orRefusal(engine.withdrawChange(params.id, body.change))
+  );
   paired(routes.saveRule, ({ body }) => orRefusal(engine.saveRule(body)));
   paired(routes.removeRule, ({ params }) => orRefusal(engine.removeRule(params.id)));
   paired(routes.dismissEvent, ({ params }) => orRefusal(engine.dismissEvent(params.id)));

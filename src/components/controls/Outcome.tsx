@@ -12,6 +12,7 @@ const TONES: Record<Outcome['status'], HealthTone> = {
   'needs-restart': 'caution',
   unknown: 'caution',
   refused: 'danger',
+  'partly-applied': 'danger',
   'not-applied': 'danger',
 };
 

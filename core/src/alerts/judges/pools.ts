@@ -1,26 +1,22 @@
 /** Tells when a miner fell back, or its pools or payout address were changed outside the app. */
 import { isOnFallback } from '../../fleet/health';
+import { MINUTE_MS } from '../../time';
 import type { AnnouncedPools, Baseline, Destination } from '../baseline';
 import type { AlertFacts } from '../model';
 import { isExcused, isRecent, type Observation } from '../observation';
 
 type Pools = Baseline['pools'];
 
-/** An edit may wait for a restart while later ones are refused. */
-const INTENTIONS_KEPT = 5;
+/** Time for an open app to tell a hub that is back of the edits that it missed. */
+const CATCH_UP_MS = MINUTE_MS;
 
-const destinationsOf = (pools: AnnouncedPools) =>
+export const destinationsOf = (pools: AnnouncedPools) =>
   pools.map(({ url, worker }): Destination => ({
     // A miner may report another scheme than it was sent, and a report holds no login.
     address: url.toLowerCase().replace(/^[^/]*\/\/(.*@)?/, ''),
     // What follows the dot only labels the worker.
     payout: worker.replace(/\..*/, ''),
   }));
-
-export const withIntention = (pools: Pools, announced: AnnouncedPools): Pools => ({
-  ...pools,
-  intended: [...pools.intended, destinationsOf(announced)].slice(-INTENTIONS_KEPT),
-});
 
 function editOf(before: Destination[], now: Destination[], count?: number) {
   const column = (list: Destination[], part: keyof Destination) => list.map((one) => one[part]);
@@ -32,6 +28,9 @@ function editOf(before: Destination[], now: Destination[], count?: number) {
   if (differs('address')) return 'pool';
   return differs('payout') ? 'payout' : undefined;
 }
+
+export const isSameDestinations = (a?: Destination[], b?: Destination[]) =>
+  a !== undefined && b !== undefined && !editOf(a, b);
 
 const isMixOf = (known: Destination[], list: Destination[]) =>
   list.every((one) => known.some((other) => !editOf([other], [one])));
@@ -49,7 +48,7 @@ function stillIntended({ pools, announcedAt }: Baseline, list: Destination[], no
 
 export function judgePools(
   baseline: Baseline,
-  { details, identity, now }: Observation
+  { details, identity, now, returnedAt }: Observation
 ): { pools: Pools; change?: AlertFacts['poolChange'] } {
   const { last, pools: before } = baseline;
   if (!details.pools.length || details.idleCause === 'starting') return { pools: before };
@@ -65,6 +64,8 @@ export function judgePools(
   const wasUpdated = identity.firmwareVersion !== last.firmwareVersion;
   const edit = editOf(before.current, current, wasUpdated ? 1 : undefined);
   const intended = edit ? stillIntended(baseline, current, now) : before.intended;
+  const isCatchingUp = Math.abs(now - (returnedAt ?? -Infinity)) < CATCH_UP_MS;
+  if (!intended && isCatchingUp) return { pools: before };
   const fallback = onFallback && !before.onFallback ? 'fallback' : undefined;
   const change = intended ? fallback : edit;
 

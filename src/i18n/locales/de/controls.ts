@@ -97,6 +97,7 @@ export const controls: Translation['controls'] = {
     applied: 'Übernommen',
     'needs-restart': 'Neustart nötig',
     refused: 'Abgelehnt',
+    'partly-applied': 'Teilweise übernommen',
     'not-applied': 'Ohne Wirkung',
     unknown: 'Ergebnis unklar',
   },
@@ -104,6 +105,8 @@ export const controls: Translation['controls'] = {
     applied: 'Der Miner hat es bestätigt.',
     'needs-restart': 'Der Miner hat die Änderung gespeichert und übernimmt sie beim Neustart.',
     refused: 'Der Miner hat die Änderung ohne Begründung abgelehnt.',
+    'partly-applied':
+      'Der Miner hat einen Teil der Änderung übernommen und den Rest abgelehnt. Bitte korrigieren und erneut senden.',
     'not-applied': 'Der Miner hat zugestimmt, aber nichts hat sich geändert.',
     unknown:
       'Es wurde einmal gesendet, aber der Miner hat es nicht bestätigt. Sieh nach, bevor du es erneut sendest.',

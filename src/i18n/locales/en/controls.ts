@@ -93,6 +93,7 @@ export const controls = {
     applied: 'Applied',
     'needs-restart': 'Needs restart',
     refused: 'Refused',
+    'partly-applied': 'Partly applied',
     'not-applied': 'Not applied',
     unknown: 'Outcome unknown',
   },
@@ -100,6 +101,8 @@ export const controls = {
     applied: 'The miner confirmed it.',
     'needs-restart': 'The miner has stored the change, and takes it up when it restarts.',
     refused: 'The miner turned the change down without a reason.',
+    'partly-applied':
+      'The miner took part of the change and turned the rest down. Correct it and send it again.',
     'not-applied': 'The miner said yes, but nothing changed.',
     unknown:
       'It was sent once, but the miner has not confirmed it. Check before you send it again.',

@@ -95,6 +95,7 @@ export const controls: Translation['controls'] = {
     applied: 'Aplicado',
     'needs-restart': 'Falta reiniciar',
     refused: 'Rechazado',
+    'partly-applied': 'Aplicado en parte',
     'not-applied': 'No aplicado',
     unknown: 'Sin confirmar',
   },
@@ -102,6 +103,8 @@ export const controls: Translation['controls'] = {
     applied: 'El minero lo confirmó.',
     'needs-restart': 'El minero guardó el cambio y lo aplicará al reiniciarse.',
     refused: 'El minero rechazó el cambio sin dar un motivo.',
+    'partly-applied':
+      'El minero aceptó parte del cambio y rechazó el resto. Hay que corregirlo y enviarlo de nuevo.',
     'not-applied': 'El minero aceptó, pero no cambió nada.',
     unknown:
       'Se envió una vez, pero el minero no lo ha confirmado. Compruébalo antes de reenviarlo.',

@@ -97,6 +97,7 @@ export const controls: Translation['controls'] = {
     applied: 'Appliqué',
     'needs-restart': 'À redémarrer',
     refused: 'Refusé',
+    'partly-applied': 'Appliqué en partie',
     'not-applied': 'Non appliqué',
     unknown: 'Résultat inconnu',
   },
@@ -104,6 +105,8 @@ export const controls: Translation['controls'] = {
     applied: 'Le mineur l’a confirmé.',
     'needs-restart': 'Le mineur a enregistré la modification et l’appliquera au redémarrage.',
     refused: 'Le mineur a refusé la modification sans donner de raison.',
+    'partly-applied':
+      'Le mineur a accepté une partie du changement et refusé le reste. Il faut le corriger et le renvoyer.',
     'not-applied': 'Le mineur a accepté, mais rien n’a changé.',
     unknown:
       'L’envoi a eu lieu une fois, mais le mineur ne l’a pas confirmé. Vérifiez avant de renvoyer.',

@@ -89,6 +89,7 @@ export const controls: Translation['controls'] = {
     applied: 'Aplicado',
     'needs-restart': 'Falta reiniciar',
     refused: 'Recusado',
+    'partly-applied': 'Aplicado em parte',
     'not-applied': 'Não aplicado',
     unknown: 'Sem confirmação',
   },
@@ -96,6 +97,8 @@ export const controls: Translation['controls'] = {
     applied: 'O minerador confirmou.',
     'needs-restart': 'O minerador salvou a alteração e vai aplicá-la ao reiniciar.',
     refused: 'O minerador recusou a alteração sem dar motivo.',
+    'partly-applied':
+      'O minerador aceitou parte da alteração e recusou o resto. Corrija e envie de novo.',
     'not-applied': 'O minerador aceitou, mas nada mudou.',
     unknown: 'Foi enviado uma vez, mas o minerador não confirmou. Confira antes de enviar de novo.',
     unreadable:

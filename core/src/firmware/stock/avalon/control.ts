@@ -4,7 +4,7 @@ import type { MinerControl, PoolRules, PoolWrite, Settings, SettingsSheet } from
 import type { MinerLink } from '../../driver';
 import { MinerError } from '../../failure';
 import { number, text } from '../../fields';
-import { refusal } from '../../refusal';
+import { refusal, sendInSteps } from '../../refusal';
 import { ask } from '../cgminer/ask';
 import { askPools } from '../cgminer/common';
 import { editablePool, passwordOf, POOL_SLOTS } from '../pools';
@@ -72,8 +72,8 @@ async function writeSettings(link: MinerLink, change: Settings) {
     workLevel && `worklevel,set,${known(levels?.[workLevel])}`,
     fanMode && `fan-spd,${fanMode === 'auto' ? AUTOMATIC_FAN : Math.round(known(fanPct))}`,
     paused !== undefined && (await standbyOption(link, paused)),
-  ];
-  for (const option of options) if (option) await setOption(link, option);
+  ].flatMap((option) => (option ? [option] : []));
+  await sendInSteps(options, (option) => setOption(link, option));
   return 'live' as const;
 }
 
@@ -91,13 +91,13 @@ async function writePools(link: MinerLink, pools: PoolWrite[]) {
   const slots = pools.map((pool) => [pool.url, pool.worker, passwordOf(pool)]);
   if (slots.flat().some((field) => field.includes(','))) throw new MinerError('rejected');
 
-  for (const [slot, pool] of slots.entries()) {
+  await sendInSteps(slots, async (pool, slot) => {
     const parameter = [...login, slot, ...pool].join(',');
     const { STATUS, Msg } = (await ask(link, 'setpool', { parameter })).status;
-    if (STATUS === 'S') continue;
+    if (STATUS === 'S') return;
     if (/user(name|pass) err/.test(text(Msg) ?? '')) throw new MinerError('login-refused');
     throw refusal(Msg, [...login, ...pool]);
-  }
+  });
   return 'hidden-until-restart' as const;
 }
 
