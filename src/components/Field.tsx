@@ -24,7 +24,8 @@ export function Input({ label, error, ...props }: Omit<FieldProps, 'hint' | 'uni
       autoCorrect={false}
       keyboardAppearance={useThemeName() === 'light' ? 'light' : 'dark'}
       placeholderTextColor={usePalette().muted}
-      className={`min-h-11 min-w-0 flex-1 rounded-lg border bg-card px-3 py-2 text-[1rem] text-text ${error ? 'border-danger' : 'border-border'}`}
+      // Marked important because in a browser Tailwind's base style greys an empty input.
+      className={`min-h-11 min-w-0 flex-1 rounded-lg border bg-card px-3 py-2 text-[1rem] !text-text ${error ? 'border-danger' : 'border-border'}`}
       {...props}
     />
   );
