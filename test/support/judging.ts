@@ -1,6 +1,7 @@
 /** Feeds readings to the judges ten seconds apart, with no engine around them. */
 import { emptyBaseline } from '@pitlamp/core/alerts/baseline';
-import { judgeReading, withAnnouncement } from '@pitlamp/core/alerts/judge';
+import { withAnnouncement } from '@pitlamp/core/alerts/announcements';
+import { judgeReading } from '@pitlamp/core/alerts/judge';
 import type { AlertEvent } from '@pitlamp/core/alerts/model';
 import { DEFAULT_RULES } from '@pitlamp/core/alerts/rules';
 import type { PoolLine } from '@pitlamp/core/control/model';
