@@ -120,7 +120,11 @@ export function createAvalon(model: AvalonModel, options?: MachineOptions) {
   const socket = cgminerSocket(
     machine,
     { ...reads(machine, model, state), ascset, setpool },
-    { tick: () => settle(machine, pending), spoil: (reply) => reply.replaceAll('\\n', '\n') }
+    {
+      joins: true,
+      tick: () => settle(machine, pending),
+      spoil: (reply) => reply.replaceAll('\\n', '\n'),
+    }
   );
   return { machine, login, state, http: frontPage('<title>Avalon</title>'), sockets: [socket] };
 }

@@ -20,6 +20,8 @@ interface Habits {
   /** Runs before each command. */
   tick?: () => void;
   omitsNul?: boolean;
+  /** It takes `summary+pools`. */
+  joins?: boolean;
 }
 
 function run(commands: Commands, line: string): Answer {
@@ -39,7 +41,16 @@ export function cgminerSocket(
   commands: Commands,
   habits: Habits = {}
 ): SocketApi {
-  const { spoil = (reply) => reply, tick, omitsNul } = habits;
+  const { spoil = (reply) => reply, tick, omitsNul, joins } = habits;
+  function replyTo(line: string) {
+    const answer = run(commands, line);
+    if (typeof answer === 'string') return answer;
+    const { status = { STATUS: 'S' }, ...sections } = answer;
+    const STATUS = [{ ...status, When: unixSeconds(machine) }];
+    return machine.json({ STATUS, ...sections, id: 1 });
+  }
+  const partFor = (command: string) => `"${command}":[${replyTo(JSON.stringify({ command }))}]`;
+
   return {
     port: 4028,
     framing: 'nul-terminated',
@@ -48,11 +59,8 @@ export function cgminerSocket(
     omitsNul,
     answer(line) {
       tick?.();
-      const answer = run(commands, line);
-      if (typeof answer === 'string') return spoil(answer);
-      const { status = { STATUS: 'S' }, ...sections } = answer;
-      const STATUS = [{ ...status, When: unixSeconds(machine) }];
-      return spoil(machine.json({ STATUS, ...sections, id: 1 }));
+      const joined = joins && /^\{"command":"(\w+(?:\+\w+)+)"\}$/.exec(line)?.[1]?.split('+');
+      return spoil(joined ? `{${joined.map(partFor).join()},"id":1}` : replyTo(line));
     },
   };
 }

@@ -3,6 +3,7 @@ import type { Driver, MinerLink } from '../../driver';
 import { amount, positive, present, text, type Fields } from '../../fields';
 import { askRow, demandRow } from '../cgminer/ask';
 import { askPools, blockCountOf, countersOf } from '../cgminer/common';
+import { readAhead } from '../cgminer/joined';
 import { terahashes } from '../rates';
 import { stockReport } from '../report';
 import { avalonControl } from './control';
@@ -13,6 +14,7 @@ import { askSensors, numberIn, numbersIn, stopCauseOf } from './sensors';
 const HEAT_THRESHOLD_C = 100;
 /** What cgminer holds until a pool has sent it a job. */
 const UNSET_DIFFICULTY = 2 ** 64;
+const READS = ['summary', 'estats', 'pools', 'coin'];
 
 const chipSerial = (token: unknown) => (/^0*$/.test(text(token) ?? '') ? null : text(token));
 
@@ -41,8 +43,9 @@ function hardwareDetails(tokens: Fields) {
   };
 }
 
-async function read(link: MinerLink) {
-  const avalon = await demandAvalon(link);
+async function read(line: MinerLink) {
+  const avalon = await demandAvalon(line);
+  const link = avalon.joinsReads ? await readAhead(line, READS) : line;
   const summary = await demandRow(link, 'summary');
   const tokens = (await askSensors(link)) ?? {};
   const pools = await askPools(link);

@@ -15,6 +15,8 @@ interface Model {
   capabilities: Capability[];
   modes?: Choices;
   levels?: Choices;
+  /** It is known to answer several reads in one request. */
+  joinsReads?: boolean;
 }
 
 const NANO_MODES = { low: 0, medium: 1, high: 2 };
@@ -31,6 +33,7 @@ const MODELS = new Map(
       powerIndex: 6,
       capabilities: ['work-mode', 'fan', 'identify', 'restart', 'pools'],
       modes: NANO_MODES,
+      joinsReads: true,
     },
     mini3: {
       name: 'Avalon Mini 3',
@@ -65,6 +68,7 @@ export async function findAvalon(link: MinerLink) {
   return {
     ...model,
     capabilities: openFirmware ? [] : model.capabilities,
+    joinsReads: model.joinsReads && !openFirmware,
     firmwareVersion: openFirmware ?? text(version.LVERSION) ?? text(version.VERSION),
     mac: macAddress(version.MAC),
   };
