@@ -8,15 +8,12 @@ const SHIPPED_AS_SOURCE = [
   'standard-navigation',
   'nativewind',
   '@gorhom',
-  '@shopify',
   '@wuba',
   'echarts',
   'zrender',
   '@formatjs',
   '@noble',
   'p-limit',
-  'p-queue',
-  'p-timeout',
   'yocto-queue',
 ];
 

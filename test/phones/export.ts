@@ -10,11 +10,20 @@ interface Metadata {
   fileMetadata: Record<PhonePlatform, { bundle: string; assets: { path: string }[] }>;
 }
 
+/** What `npm run android:release` sets. The iOS widget's own bundle cannot be built with it. */
+const RELEASE_SETTINGS = {
+  android: { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' },
+  ios: {},
+};
+
 const readJson = async <T>(path: string) => JSON.parse(await readFile(path, 'utf8')) as T;
 
 export async function exportForPhone(platform: PhonePlatform) {
   const folder = join(PROJECT_ROOT, 'dist', platform);
-  await runExpo(['export', '--source-maps', '--platform', platform, '--output-dir', folder]);
+  await runExpo(
+    ['export', '--source-maps', '--platform', platform, '--output-dir', folder],
+    RELEASE_SETTINGS[platform]
+  );
   const { fileMetadata } = await readJson<Metadata>(join(folder, 'metadata.json'));
   const { bundle, assets } = fileMetadata[platform];
   const { sources } = await readJson<{ sources: string[] }>(join(folder, `${bundle}.map`));
