@@ -50,6 +50,8 @@ export interface MinerHealth {
 
 export const isOnline = (vitals: Vitals) => vitals.status === 'online' && !vitals.locked;
 
+export const isDown = (vitals: Vitals) => vitals.status === 'offline' && !vitals.locked;
+
 export const isOnFallback = (pools: Details['pools']) =>
   pools.findIndex(({ isActive }) => isActive) > 0;
 

@@ -1,6 +1,6 @@
 /** Which miners a list shows, and in what order. */
 import type { Preferences } from '../preferences';
-import { isOnline, minerHealth, type MinerHealth } from './health';
+import { isDown, isOnline, minerHealth, type MinerHealth } from './health';
 import { NO_VITALS, type FleetState, type Miner, type Vitals } from './model';
 
 interface Entry {
@@ -16,7 +16,7 @@ const hasWarning = ({ health }: Entry) => health.badges.some(({ tone }) => tone 
 const FILTERS: Record<Preferences['minerFilter'], (entry: Entry) => boolean> = {
   all: () => true,
   online: ({ vitals }) => isOnline(vitals),
-  offline: ({ vitals }) => vitals.status === 'offline' && !vitals.locked,
+  offline: ({ vitals }) => isDown(vitals),
   warnings: hasWarning,
 };
 

@@ -1,4 +1,5 @@
 /** The fleet at a glance. Each algorithm has a hashrate of its own; watts add up over all. */
+import { isDown } from '@pitlamp/core/fleet/health';
 import { fleetTotals, type AlgorithmTotals } from '@pitlamp/core/fleet/totals';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +16,7 @@ export function TotalsCard() {
   const format = useFormat();
   const totals = fleetTotals(useFleet((state) => state));
   const { headline, powerReportedBy, onlineCount } = totals;
+  const hasOffline = useFleet(({ vitals }) => Object.values(vitals).some(isDown));
   const others = totals.algorithms.slice(1);
 
   const nameOf = ({ algorithm }: AlgorithmTotals) => t(`dashboard.algorithm.${algorithm}`);
@@ -51,7 +53,7 @@ export function TotalsCard() {
           icon="pulse-outline"
           label={t('dashboard.totals.online')}
           value={`${onlineCount}/${totals.minerCount}`}
-          tone={onlineCount < totals.minerCount ? 'caution' : 'text'}
+          tone={hasOffline ? 'caution' : 'text'}
         />
       </View>
       {others.map((other) => {
