@@ -40,6 +40,7 @@ export function showFleet({ state }: Fleet, clock: Clock) {
     useFleet.setState(now, true);
     if (!changesLineUp(now, before) && clock.elapsedMs() - savedMs < MINUTE_MS) return;
     savedMs = clock.elapsedMs();
-    saveLaunchView(now);
+    // In a task of its own, so that it does not lengthen the one that draws a round.
+    clock.after(0, () => saveLaunchView(state.getState()));
   });
 }
