@@ -33,14 +33,18 @@ const changesLineUp = (now: FleetState, before: FleetState) =>
   now.miners !== before.miners ||
   now.miners.some(({ id }) => now.vitals[id]?.status !== before.vitals[id]?.status);
 
+/** Taking a round in, drawing it and saving it each get a task, so that taps are heard between. */
 export function showFleet({ state }: Fleet, clock: Clock) {
   let savedMs = -Infinity;
-  useFleet.setState(state.getState(), true);
+  const show = () => useFleet.setState(state.getState(), true);
+  show();
   state.subscribe((now, before) => {
-    useFleet.setState(now, true);
-    if (!changesLineUp(now, before) && clock.elapsedMs() - savedMs < MINUTE_MS) return;
+    const isNews = changesLineUp(now, before);
+    if (isNews || now.vitals === before.vitals) show();
+    else clock.after(0, show);
+
+    if (!isNews && clock.elapsedMs() - savedMs < MINUTE_MS) return;
     savedMs = clock.elapsedMs();
-    // In a task of its own, so that it does not lengthen the one that draws a round.
     clock.after(0, () => saveLaunchView(state.getState()));
   });
 }
