@@ -15,7 +15,11 @@ const USUAL = { hashrateThs: 1.2, powerW: 18, chipTempC: 58, vrTempC: 50 };
 function modelOf(miners, { unit = 'C', away = false, ...choices } = {}) {
   const entries = Object.entries(miners);
   const vitalsOf = ({ measures, details, algorithm = 'sha256d', ...vitals }) => {
-    const report = buildReport({ model: 'Any', algorithm }, { ...USUAL, ...measures }, details);
+    const report = buildReport(
+      { model: 'Any', algorithm },
+      { ...USUAL, ...measures },
+      details ?? {}
+    );
     const read = { reading: report.measures, details: report.details };
     return { ...NO_VITALS, status: 'online', lastSeenAt: EVENING, ...read, ...vitals };
   };
