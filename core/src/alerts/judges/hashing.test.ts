@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { judging } from '../../../../test/support/judging';
-import { DAY_MS } from '../../time';
+import { DAY_MS, MINUTE_MS } from '../../time';
 
 it.each([
   ['no hashrate', { hashrateThs: 0 }],
@@ -32,4 +32,11 @@ it('does not take two idle readings a day apart for an idle day', () => {
   const miner = judging({ hashrateThs: 0 });
   miner.scene.now += DAY_MS;
   expect(miner.read()).toEqual([]);
+});
+
+it('does not take a jump of the clock for time with a frozen hashrate', () => {
+  const miner = judging({ sharesAccepted: 1 });
+  miner.read({ sharesAccepted: 1 });
+  miner.scene.now += 15 * MINUTE_MS;
+  expect(miner.read({ sharesAccepted: 1 })).toEqual([]);
 });

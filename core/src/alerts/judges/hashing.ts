@@ -16,6 +16,12 @@ const isFrozen = ({ last }: Baseline, { measures }: Observation) =>
   measures.hashrateThs === last.hashrateThs &&
   measures.sharesAccepted === last.sharesAccepted;
 
+/** By the miner's own uptime, so that neither a cached reply nor a jump of our clock counts. */
+function runTimeMs({ last }: Baseline, { measures: { uptimeS } }: Observation) {
+  const beforeS = last?.uptimeS ?? null;
+  return uptimeS === null || beforeS === null ? 0 : Math.max(0, uptimeS - beforeS) * SECOND_MS;
+}
+
 export function judgeHashing(
   baseline: Baseline,
   seen: Observation
@@ -29,8 +35,7 @@ export function judgeHashing(
     return { idleMs: null, condition, facts: {} };
   }
 
-  // A reply that repeats its uptime too may come from a cache, and proves nothing.
-  const stepMs = saysIdle || seen.measures.uptimeS !== baseline.last?.uptimeS ? seen.stepMs : 0;
+  const stepMs = saysIdle ? seen.stepMs : Math.min(seen.stepMs, runTimeMs(baseline, seen));
   const startsNow = baseline.idleMs === null || isExcused(baseline, seen.now);
   const idleMs = startsNow ? 0 : (baseline.idleMs ?? 0) + stepMs;
   const cause = idleCause === 'starting' ? null : idleCause;
