@@ -46,4 +46,9 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 300_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 300_000,
+  // An app has no shutdown, so its poller would keep a run without workers alive.
+  forceExit: true,
+};
