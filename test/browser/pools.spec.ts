@@ -104,7 +104,7 @@ test.describe('with a hub', () => {
     world.lan.goTo('mobile-data');
     await app.open(`/miners/${s19!.id}/pools`);
     await expect(page.getByRole('heading', { name: 'Pools', exact: true })).toBeVisible();
-    await app.advance(30_000);
+    await app.advance(12_000);
     await expect(page.getByText(/both must be on the same network/)).toBeVisible();
     await expect(page.getByText('wallet.garage')).toBeVisible();
     expect(

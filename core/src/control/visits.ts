@@ -95,7 +95,7 @@ export function createVisits({ db, client, clock, secrets, fleet }: ControlParts
       {
         ...credentials,
         login: credentials.login ?? login,
-        deadlineMs: VISIT_DEADLINE_MS,
+        deadlineMs: toWrite ? VISIT_DEADLINE_MS : LOOK_DEADLINE_MS,
         signal: slowLook.signal,
       }
     );
